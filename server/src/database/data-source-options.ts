@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { TypeOverrides, types } from 'pg';
+import { DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+class SnakeCaseNamingStrategy extends DefaultNamingStrategy {
+  override columnName(propertyName: string, customName: string | undefined): string {
+    return customName ?? propertyName.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+  }
+}
+
+/** By default pg turns a `date` into a `Date` in the process zone, and a count into a string. */
+function createTypeParsers(): TypeOverrides {
+  const parsers = new TypeOverrides();
+  parsers.setTypeParser(types.builtins.DATE, String);
+  parsers.setTypeParser(types.builtins.INT8, Number);
+  return parsers;
+}
+
+export function createDataSourceOptions(databaseUrl: string): DataSourceOptions {
+  return {
+    type: 'postgres',
+    url: databaseUrl,
+    applicationName: 'sidetowel',
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    // Selects gen_random_uuid(), which PostgreSQL has built in.
+    uuidExtension: 'pgcrypto',
+    installExtensions: false,
+    namingStrategy: new SnakeCaseNamingStrategy(),
+    entities: [path.join(__dirname, '../*/entities/*.entity.{js,ts}')],
+    migrations: [path.join(__dirname, '../migrations/*.{js,ts}')],
+    // JIT compilation takes longer than any query here takes to run.
+    extra: { types: createTypeParsers(), options: '-c jit=off' },
+  };
+}

@@ -1,0 +1,110 @@
+import { ConflictException, Injectable } from '@nestjs/common';
+import {
+  canAccessLocation,
+  TASK_GROUPS,
+  type AssignTaskInput,
+  type Page,
+  type Task,
+  type TaskDetail,
+  type TaskFilters,
+  type TaskGroupCounts,
+  type TaskListQuery,
+} from '@sidetowel/shared';
+import { EntityManager, IsNull, type SelectQueryBuilder } from 'typeorm';
+import { Clock } from '../common/clock';
+import { InvalidFieldsException, RecordNotFoundException } from '../common/exceptions';
+import { fetchPage } from '../common/pagination';
+import type { Actor } from '../scope/actor';
+import { ScopeService } from '../scope/scope.service';
+import { TemplateVersionEntity } from '../templates/entities/template-version.entity';
+import { findMember } from '../users/find-member';
+import { TaskEntity } from './entities/task.entity';
+import { loadTasks } from './load-tasks.sql';
+import {
+  createTaskQuery,
+  CURRENT_TASK_CONDITION,
+  TASK_FLAG_CONDITIONS,
+  TASK_GROUP_CONDITIONS,
+  TASK_STATUS_CONDITIONS,
+} from './task-conditions.sql';
+
+const EQUALITY_FILTERS = ['templateId', 'equipmentId', 'assigneeId', 'category'] as const;
+
+@Injectable()
+export class TasksService {
+  constructor(
+    private readonly database: EntityManager,
+    private readonly clock: Clock,
+    private readonly scope: ScopeService,
+  ) {}
+
+  async listTasks(actor: Actor, listQuery: TaskListQuery): Promise<Page<Task>> {
+    const now = this.clock.now();
+    const query = await this.createFilteredQuery(actor, listQuery, now);
+    // Pages over ids first, so that the joins for names run on one page of rows only.
+    const page = await fetchPage(
+      query.select(['task.id', 'task.dueDate', 'task.dueAt']),
+      listQuery,
+      {
+        by: ['dueDate', 'dueAt'],
+        direction: listQuery.order === 'desc' ? 'DESC' : 'ASC',
+      },
+    );
+    const ids = page.items.map(task => task.id);
+    return { items: await loadTasks(this.database, ids, now), nextCursor: page.nextCursor };
+  }
+
+  async countTasks(actor: Actor, filters: TaskFilters): Promise<TaskGroupCounts> {
+    const query = await this.createFilteredQuery(actor, filters, this.clock.now());
+    const columns = TASK_GROUPS.map(
+      group => `COUNT(*) FILTER (WHERE ${TASK_GROUP_CONDITIONS[group]}) AS ${group}`,
+    );
+    // An aggregate without GROUP BY always returns one row.
+    return (await query.select(columns).getRawOne()) as TaskGroupCounts;
+  }
+
+  async getTask(actor: Actor, id: string): Promise<TaskDetail> {
+    await this.scope.getRecord(actor, TaskEntity, id);
+    const [task] = await loadTasks(this.database, [id], this.clock.now());
+    if (!task) throw new RecordNotFoundException();
+    const { instructions, items } = await this.database.findOneByOrFail(TemplateVersionEntity, {
+      templateId: task.templateId,
+      version: task.templateVersion,
+    });
+    return { ...task, instructions, items };
+  }
+
+  async assignTask(actor: Actor, id: string, { assigneeId }: AssignTaskInput): Promise<TaskDetail> {
+    const task = await this.scope.getRecord(actor, TaskEntity, id);
+    const assignee = await findMember(this.database, actor.orgId, assigneeId);
+    if (assigneeId !== null && !(assignee && canAccessLocation(assignee, task.locationId))) {
+      throw new InvalidFieldsException({ assigneeId: 'Choose someone who works at this location' });
+    }
+    const { affected } = await this.database.update(
+      TaskEntity,
+      { id, completedAt: IsNull() },
+      { assigneeId, assignedManually: true },
+    );
+    if (affected === 0) throw new ConflictException('This task is already done');
+    return this.getTask(actor, id);
+  }
+
+  private async createFilteredQuery(
+    actor: Actor,
+    filters: TaskFilters,
+    now: Date,
+  ): Promise<SelectQueryBuilder<TaskEntity>> {
+    const locations = await this.scope.listLocations(actor, filters.locationId);
+    const query = createTaskQuery(this.database, locations, now).setParameters(filters);
+    for (const name of EQUALITY_FILTERS) {
+      if (filters[name]) query.andWhere(`task.${name} = :${name}`);
+    }
+    if (filters.from) query.andWhere('task.dueDate >= :from');
+    if (filters.to) query.andWhere('task.dueDate <= :to');
+    if (filters.status) query.andWhere(TASK_STATUS_CONDITIONS[filters.status]);
+    if (filters.group) query.andWhere(TASK_GROUP_CONDITIONS[filters.group]);
+    if (filters.flag) query.andWhere(TASK_FLAG_CONDITIONS[filters.flag]);
+    if (filters.current) query.andWhere(CURRENT_TASK_CONDITION);
+    return query;
+  }
+}

@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto';
+import { ConflictException, Injectable } from '@nestjs/common';
+import {
+  canAccessLocation,
+  canManageLocations,
+  findTemplateCrossFieldErrors,
+  getLocalDate,
+  type CreateTemplateInput,
+  type LocationPageQuery,
+  type Page,
+  type Recurrence,
+  type Template,
+  type TemplateItem,
+  type TemplateItemInput,
+  type UpdateTemplateInput,
+} from '@sidetowel/shared';
+import { In, type EntityManager } from 'typeorm';
+import { Clock } from '../common/clock';
+import { InvalidFieldsException, NotAllowedException } from '../common/exceptions';
+import { fetchPage } from '../common/pagination';
+import { EquipmentEntity } from '../equipment/entities/equipment.entity';
+import { GenerationService } from '../generation/generation.service';
+import { LocationEntity } from '../locations/entities/location.entity';
+import type { Actor } from '../scope/actor';
+import { ScopeService } from '../scope/scope.service';
+import { findMember } from '../users/find-member';
+import { TemplateVersionEntity } from './entities/template-version.entity';
+import { TemplateEntity } from './entities/template.entity';
+
+/** A template before its item ids, start date and equipment locations are filled in. */
+type UnresolvedTemplate = Omit<Template, 'items' | 'recurrence'> &
+  Pick<CreateTemplateInput, 'items' | 'recurrence'>;
+
+const NEW_TEMPLATE_DEFAULTS = {
+  version: 1,
+  instructions: '',
+  opensHoursBefore: null,
+  locationIds: [],
+  equipmentIds: [],
+  defaultAssigneeId: null,
+  defaultRole: null,
+  archived: false,
+};
+
+function toTemplateItem({
+  id,
+  label,
+  type,
+  minTemp,
+  maxTemp,
+  required,
+}: TemplateItemInput): TemplateItem {
+  return {
+    id: id ?? randomUUID(),
+    label,
+    type,
+    minTemp: type === 'temp' ? (minTemp ?? null) : null,
+    maxTemp: type === 'temp' ? (maxTemp ?? null) : null,
+    required: required ?? true,
+  };
+}
+
+@Injectable()
+export class TemplatesService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly scope: ScopeService,
+    private readonly generation: GenerationService,
+  ) {}
+
+  async listTemplates(actor: Actor, filters: LocationPageQuery): Promise<Page<Template>> {
+    const query = await this.scope.createQuery(
+      actor,
+      TemplateEntity,
+      'template',
+      filters.locationId,
+    );
+    return fetchPage(query, filters, { by: ['title'] });
+  }
+
+  getTemplate(actor: Actor, id: string): Promise<Template> {
+    return this.scope.getRecord(actor, TemplateEntity, id);
+  }
+
+  createTemplate(actor: Actor, input: CreateTemplateInput): Promise<Template> {
+    const template = { ...NEW_TEMPLATE_DEFAULTS, ...input, id: randomUUID(), orgId: actor.orgId };
+    return this.generation.applyChange(actor.orgId, { templateId: template.id }, transaction =>
+      this.saveVersion(transaction, actor, template),
+    );
+  }
+
+  updateTemplate(actor: Actor, id: string, input: UpdateTemplateInput): Promise<Template> {
+    return this.generation.applyChange(actor.orgId, { templateId: id }, async transaction => {
+      const current = await this.scope.getRecord(actor, TemplateEntity, id, transaction);
+      if (!canManageLocations(actor, current.locationIds)) throw new NotAllowedException();
+      if (input.version !== current.version) {
+        throw new ConflictException('Someone else has changed this template since you opened it');
+      }
+      const edited = { ...current, ...input, version: current.version + 1 };
+      return this.saveVersion(transaction, actor, edited, current);
+    });
+  }
+
+  private async saveVersion(
+    transaction: EntityManager,
+    actor: Actor,
+    unresolved: UnresolvedTemplate,
+    previous?: Template,
+  ): Promise<Template> {
+    const errors = findTemplateCrossFieldErrors(unresolved);
+    if (Object.keys(errors).length > 0) throw new InvalidFieldsException(errors);
+
+    const locations = await this.resolveLocations(transaction, actor, unresolved);
+    const template: Template = {
+      ...unresolved,
+      items: unresolved.items.map(toTemplateItem),
+      recurrence: this.resolveRecurrence(unresolved.recurrence, locations, previous?.recurrence),
+      locationIds: locations.map(location => location.id),
+    };
+    if (template.defaultAssigneeId !== previous?.defaultAssigneeId) {
+      await this.assertDefaultAssignee(transaction, template);
+    }
+
+    await transaction.upsert(TemplateEntity, template, ['id']);
+    await transaction.insert(TemplateVersionEntity, { ...template, templateId: template.id });
+    return template;
+  }
+
+  private async resolveLocations(
+    transaction: EntityManager,
+    actor: Actor,
+    { locationIds, equipmentIds }: UnresolvedTemplate,
+  ): Promise<LocationEntity[]> {
+    const namedLocations = await this.scope.getRecords(
+      actor,
+      LocationEntity,
+      locationIds,
+      transaction,
+    );
+    if (equipmentIds.length === 0) return namedLocations;
+    const equipment = await this.scope.getRecords(
+      actor,
+      EquipmentEntity,
+      equipmentIds,
+      transaction,
+    );
+    return transaction.findBy(LocationEntity, { id: In(equipment.map(piece => piece.locationId)) });
+  }
+
+  private resolveRecurrence(
+    input: CreateTemplateInput['recurrence'],
+    locations: LocationEntity[],
+    previous?: Recurrence,
+  ): Recurrence {
+    // The earliest local date, so that no location loses today's task.
+    const today = locations
+      .map(location => getLocalDate(this.clock.now(), location.timeZone))
+      .reduce((earliest, date) => (date < earliest ? date : earliest));
+    const keptStartDate = previous?.type === input.type ? previous.startDate : undefined;
+    const startDate = input.startDate ?? keptStartDate ?? today;
+    if (input.type === 'once' && startDate < today && startDate !== keptStartDate) {
+      throw new InvalidFieldsException({ 'recurrence.startDate': 'Choose today or a later date' });
+    }
+    return { ...input, startDate };
+  }
+
+  private async assertDefaultAssignee(
+    transaction: EntityManager,
+    template: Template,
+  ): Promise<void> {
+    if (template.defaultAssigneeId === null) return;
+    const member = await findMember(transaction, template.orgId, template.defaultAssigneeId);
+    if (!member || !template.locationIds.some(id => canAccessLocation(member, id))) {
+      throw new InvalidFieldsException({
+        defaultAssigneeId: 'Choose someone who works at one of these locations',
+      });
+    }
+  }
+}

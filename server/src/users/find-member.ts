@@ -1,0 +1,12 @@
+import { IsNull, type EntityManager } from 'typeorm';
+import { UserEntity } from './entities/user.entity';
+
+/** Null when `userId` is null, in another organization, or no longer a member. */
+export async function findMember(
+  database: EntityManager,
+  orgId: string,
+  userId: string | null,
+): Promise<UserEntity | null> {
+  if (userId === null) return null;
+  return database.findOneBy(UserEntity, { id: userId, orgId, removedAt: IsNull() });
+}

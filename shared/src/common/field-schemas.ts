@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_LABEL_LENGTH = 500;
+export const MAX_NOTE_LENGTH = 5000;
+
+export const idSchema = z.uuid('This is not a valid id').toLowerCase();
+
+/** A list of ids without duplicates. */
+export const idListSchema = z
+  .array(idSchema)
+  .max(1000, 'Choose 1,000 at most')
+  .overwrite(ids => [...new Set(ids)]);
+
+/** Trimmed text. NUL is removed because PostgreSQL cannot store it. */
+export function createTextSchema(maxLength: number, missingMessage = 'Enter some text') {
+  return z
+    .string(missingMessage)
+    .overwrite(text => text.replaceAll('\0', ''))
+    .trim()
+    .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters at most`);
+}
+
+export function createRequiredTextSchema(maxLength: number, missingMessage: string) {
+  return createTextSchema(maxLength, missingMessage).min(1, missingMessage);
+}
+
+/** A boolean that a query string carries as `true` or `false`. */
+export const queryBooleanSchema = z.stringbool('Use true or false');

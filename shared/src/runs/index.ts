@@ -1,0 +1,3 @@
+export * from './answers';
+export * from './run';
+export * from './run-timing';

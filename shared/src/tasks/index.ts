@@ -1,0 +1,4 @@
+export * from './task';
+export * from './task-group';
+export * from './task-schemas';
+export * from './task-status';

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { idSchema, pageQuerySchema, queryBooleanSchema } from '../common';
+import { CATEGORIES } from '../templates/category';
+import { calendarDateSchema } from '../time';
+import { TASK_GROUPS } from './task-group';
+import { TASK_STATUSES } from './task-status';
+
+/** Properties of a done task. */
+export const TASK_FLAGS = ['on_time', 'late', 'out_of_range', 'skipped', 'synced_late'] as const;
+export type TaskFlag = (typeof TASK_FLAGS)[number];
+
+export const taskFiltersSchema = z
+  .object({
+    locationId: idSchema,
+    templateId: idSchema,
+    equipmentId: idSchema,
+    assigneeId: idSchema,
+    category: z.enum(CATEGORIES),
+    status: z.enum(TASK_STATUSES),
+    group: z.enum(TASK_GROUPS),
+    flag: z.enum(TASK_FLAGS),
+    /** Inclusive bounds on the local due date. */
+    from: calendarDateSchema,
+    to: calendarDateSchema,
+    /** Keeps only the tasks for which `isCurrentTask` holds. */
+    current: queryBooleanSchema,
+  })
+  .partial();
+export type TaskFilters = z.output<typeof taskFiltersSchema>;
+
+export const taskListQuerySchema = taskFiltersSchema.extend({
+  ...pageQuerySchema.shape,
+  /** The direction of the sort by due time. */
+  order: z.enum(['asc', 'desc']).default('asc'),
+});
+export type TaskListQuery = z.output<typeof taskListQuerySchema>;
+
+export const assignTaskSchema = z.object({ assigneeId: idSchema.nullable() });
+export type AssignTaskInput = z.output<typeof assignTaskSchema>;

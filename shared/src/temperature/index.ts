@@ -1,0 +1,4 @@
+export * from './conversion';
+export * from './format';
+export * from './limits';
+export * from './parse';

@@ -1,0 +1,3 @@
+export * from './auth-schemas';
+export * from './roles';
+export * from './user';
