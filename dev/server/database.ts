@@ -1,16 +1,8 @@
-import { config as loadDotenv } from 'dotenv';
 import { Client, escapeIdentifier } from 'pg';
-
-const DEFAULT_DATABASE_URL = 'postgres://sidetowel:sidetowel@localhost:5432/sidetowel';
 
 const SQLSTATE_UNKNOWN_DATABASE = '3D000';
 const SQLSTATE_INSUFFICIENT_PRIVILEGE = '42501';
 const SQLSTATE_AUTHORIZATION_CLASS = '28';
-
-export function getDevDatabaseUrl(): string {
-  loadDotenv({ quiet: true });
-  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
-}
 
 /** The URL of another database on the same server. */
 export function replaceDatabaseName(databaseUrl: string, name: string): string {

@@ -5,11 +5,11 @@ import path from 'node:path';
 import { readSettings } from '@sidetowel/server/config/settings';
 import { SmtpMailer } from '@sidetowel/server/messaging/smtp-mailer';
 import { EntityManager } from 'typeorm';
+import { DATABASE_URL } from '../../dev/dev-settings';
 import { AdjustableClock } from '../../dev/server/adjustable-clock';
 import {
   createDatabaseIfMissing,
   dropDatabase,
-  getDevDatabaseUrl,
   replaceDatabaseName,
 } from '../../dev/server/database';
 import { startMailCatcher } from '../../dev/server/mail-catcher';
@@ -20,10 +20,7 @@ import { createApiClient } from './api-client';
 export const START_INSTANT = '2027-03-01T14:00:00Z';
 
 export function createTestDatabaseUrl() {
-  return replaceDatabaseName(
-    getDevDatabaseUrl(),
-    `sidetowel_test_${randomUUID().replaceAll('-', '')}`,
-  );
+  return replaceDatabaseName(DATABASE_URL, `sidetowel_test_${randomUUID().replaceAll('-', '')}`);
 }
 
 /**

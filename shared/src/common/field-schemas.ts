@@ -12,13 +12,17 @@ export const idListSchema = z
   .max(1000, 'Choose 1,000 at most')
   .overwrite(ids => [...new Set(ids)]);
 
+export function getMaxLengthMessage(maxLength: number): string {
+  return `Use ${maxLength.toLocaleString('en-US')} characters at most`;
+}
+
 /** Trimmed text. NUL is removed because PostgreSQL cannot store it. */
 export function createTextSchema(maxLength: number, missingMessage = 'Enter some text') {
   return z
     .string(missingMessage)
     .overwrite(text => text.replaceAll('\0', ''))
     .trim()
-    .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters at most`);
+    .max(maxLength, getMaxLengthMessage(maxLength));
 }
 
 export function createRequiredTextSchema(maxLength: number, missingMessage: string) {

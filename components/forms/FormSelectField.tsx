@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useFormField } from '../../hooks/useFormField';
+import { ActionButton } from '../ActionButton';
+import { OptionSheet, type Option } from '../sheets/OptionSheet';
+import { PickerField, type FieldProps } from './FieldFrame';
+
+interface FormSelectFieldProps<Value> extends FieldProps {
+  name: string;
+  options: Option<Value>[];
+  placeholder?: string;
+}
+
+const MAX_LISTED_LABELS = 3;
+
+export function toggleValue<Value>(values: Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter(other => other !== value) : [...values, value];
+}
+
+export function FormSelectField<Value>({
+  name,
+  options,
+  ...fieldProps
+}: FormSelectFieldProps<Value>) {
+  const { value, error, setValue } = useFormField<Value>(name);
+  const [isOpen, setIsOpen] = useState(false);
+  const valueText = options.find(option => option.value === value)?.label;
+  return (
+    <>
+      <PickerField
+        valueText={valueText}
+        error={error}
+        onPress={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      <OptionSheet
+        title={fieldProps.label}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        options={options}
+        selectedValues={[value]}
+        onSelect={setValue}
+      />
+    </>
+  );
+}
+
+export function FormMultiSelectField<Value>({
+  name,
+  options,
+  ...fieldProps
+}: FormSelectFieldProps<Value>) {
+  const { value: values, error, setValue: setValues } = useFormField<Value[]>(name);
+  const [isOpen, setIsOpen] = useState(false);
+  const labels = options
+    .filter(option => values.includes(option.value))
+    .map(option => option.label);
+  const valueText =
+    labels.length > MAX_LISTED_LABELS ? `${labels.length} of ${options.length}` : labels.join(', ');
+  const isEverythingSelected = labels.length === options.length;
+
+  return (
+    <>
+      <PickerField
+        valueText={valueText || undefined}
+        error={error}
+        onPress={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      <OptionSheet
+        title={fieldProps.label}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        options={options}
+        allowsMultiple
+        selectedValues={values}
+        onSelect={value => setValues(toggleValue(values, value))}
+        footer={
+          <View className="flex-row gap-3">
+            <ActionButton
+              label={isEverythingSelected ? 'Clear all' : 'Select all'}
+              variant="secondary"
+              className="flex-1"
+              onPress={() =>
+                setValues(isEverythingSelected ? [] : options.map(option => option.value))
+              }
+            />
+            <ActionButton label="Done" className="flex-1" onPress={() => setIsOpen(false)} />
+          </View>
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { formatDuration, MINUTE_MS } from '@sidetowel/shared';
+import { clsx } from 'clsx';
+import pluralize from 'pluralize';
+import { Pressable } from 'react-native';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useAppNavigation } from '../../hooks/useNavigation';
+import { useNow } from '../../hooks/useNow';
+import { useIsOnline, useUnsentRuns } from '../../hooks/useQueuedRuns';
+import { Icon } from '../Icon';
+import { ChevronRightIcon, CloudAlertIcon, CloudOffIcon, RefreshCwIcon } from '../icons';
+import { getUsableData, type QueryResult } from '../QueryFallback';
+import { Spinner } from '../Spinner';
+import { Typography } from '../Typography';
+
+/** Requests faster than this show no indicator, so that the screen does not flicker. */
+const SLOW_REQUEST_MS = 800;
+
+function useIsSlow(isPending: boolean): boolean {
+  return useDebouncedValue(isPending, SLOW_REQUEST_MS, false) && isPending;
+}
+
+/** Shown beside cached data while a slow refetch is under way. */
+export function RefreshSpinner({ query }: { query: QueryResult }) {
+  const isSlow = useIsSlow(query.isFetching && query.currentData !== undefined);
+  return isSlow ? <Spinner label="Refreshing" /> : null;
+}
+
+function describeDataAge(query: QueryResult | undefined, now: number): string {
+  if (!query?.fulfilledTimeStamp) return '';
+  const ageMs = now - query.fulfilledTimeStamp;
+  return `Updated ${ageMs < MINUTE_MS ? 'just now' : `${formatDuration(ageMs)} ago`}.`;
+}
+
+function useBannerContent(query: QueryResult | undefined) {
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const unsentRuns = useUnsentRuns();
+  const isSendingSlowly = useIsSlow(unsentRuns.length > 0);
+  const failedCount = unsentRuns.filter(run => run.syncState !== 'local').length;
+  const isStale = query?.isError && getUsableData(query) !== undefined;
+  const unsentText = pluralize('run', unsentRuns.length, true);
+
+  if (failedCount > 0) {
+    return {
+      icon: CloudAlertIcon,
+      isFailure: true,
+      text: `${pluralize('run', failedCount, true)} failed to sync. Tap to review.`,
+    };
+  }
+  if (!isOnline || isStale) {
+    const detail =
+      unsentRuns.length > 0
+        ? `${unsentText} ${pluralize('is', unsentRuns.length)} saved on this phone.`
+        : describeDataAge(query, now);
+    return {
+      icon: CloudOffIcon,
+      text: `${isOnline ? 'Server not answering.' : 'Offline.'} ${detail}`.trim(),
+    };
+  }
+  return isSendingSlowly ? { icon: RefreshCwIcon, text: `Sending ${unsentText}…` } : null;
+}
+
+/** Says when the phone is offline, how old the data is, and what is waiting to sync. */
+export function ConnectionBanner({ query }: { query?: QueryResult }) {
+  const navigation = useAppNavigation();
+  const content = useBannerContent(query);
+  if (!content) return null;
+  return (
+    <Pressable
+      role="button"
+      aria-live="polite"
+      onPress={() => navigation.navigate('Sync')}
+      className={clsx(
+        'mx-page mb-3 min-h-target flex-row items-center gap-3 rounded-input px-4 py-2 active:opacity-70',
+        content.isFailure ? 'bg-danger' : 'bg-iron',
+      )}
+    >
+      <Icon icon={content.icon} color="surface" />
+      <Typography variant="label" color="surface" className="flex-1">
+        {content.text}
+      </Typography>
+      <Icon icon={ChevronRightIcon} color="surface" size="inline" />
+    </Pressable>
+  );
+}

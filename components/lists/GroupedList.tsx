@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useContentPadding, useRefreshControl } from '../layout/scrolling';
+import { getUsableData, QueryFallback } from '../QueryFallback';
+import { SectionTitle, type SectionTitleProps } from '../SectionTitle';
+import { Spinner } from '../Spinner';
+import { RowFrame } from './RowGroup';
+import { useNextPage, type PagedQueryResult } from './useNextPage';
+
+export interface ListSection<Item> extends Partial<SectionTitleProps> {
+  items: Item[];
+}
+
+interface GroupedListProps<Item> {
+  /** Drives the loading and error states, pull to refresh and, if it is infinite, paging. */
+  query: PagedQueryResult;
+  /** Empty sections are not shown. */
+  sections: ListSection<Item>[];
+  renderItem(item: Item): ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
+  emptyMessage: ReactElement;
+}
+
+type Row<Item> = { key: string } & (
+  | { type: 'title'; titleProps: SectionTitleProps; isFirst: boolean }
+  | { type: 'item'; item: Item; isFirst: boolean; isLast: boolean }
+);
+
+function flattenSections<Item extends { id: string }>(sections: ListSection<Item>[]): Row<Item>[] {
+  return sections
+    .filter(section => section.items.length > 0)
+    .flatMap(({ items, title, ...titleProps }, sectionIndex): Row<Item>[] => {
+      const itemRows = items.map((item, index): Row<Item> => ({
+        type: 'item',
+        key: item.id,
+        item,
+        isFirst: index === 0,
+        isLast: index === items.length - 1,
+      }));
+      if (!title) return itemRows;
+      return [
+        {
+          type: 'title',
+          key: title,
+          titleProps: { title, ...titleProps },
+          isFirst: sectionIndex === 0,
+        },
+        ...itemRows,
+      ];
+    });
+}
+
+/** The virtualized list that fills a screen. */
+export function GroupedList<Item extends { id: string }>({
+  query,
+  sections,
+  renderItem,
+  header,
+  footer,
+  emptyMessage,
+}: GroupedListProps<Item>) {
+  const hasData = getUsableData(query) !== undefined;
+  const rows = useMemo(() => (hasData ? flattenSections(sections) : []), [hasData, sections]);
+  const handleEndReached = useNextPage(query, rows.length);
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={({ item: row }) =>
+        row.type === 'title' ? (
+          <View className={row.isFirst ? 'pb-3' : 'py-3'}>
+            <SectionTitle {...row.titleProps} />
+          </View>
+        ) : (
+          <RowFrame isFirst={row.isFirst} isLast={row.isLast}>
+            {renderItem(row.item)}
+          </RowFrame>
+        )
+      }
+      ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
+      ListEmptyComponent={hasData ? emptyMessage : <QueryFallback query={query} />}
+      ListFooterComponent={
+        <View className="gap-3 pt-3">
+          {hasData && query.hasNextPage && query.isFetching ? (
+            <Spinner label="Loading more" />
+          ) : null}
+          {hasData && footer}
+        </View>
+      }
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={1}
+      refreshControl={useRefreshControl(query)}
+      contentContainerStyle={useContentPadding()}
+      // New rows at the top, such as a task that has just become overdue, should come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

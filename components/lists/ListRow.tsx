@@ -1,0 +1,88 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import type { ColorName } from '../../theme/tokens';
+import type { Tone } from '../../theme/tones';
+import { Icon, IconTile } from '../Icon';
+import { ChevronRightIcon, type LucideIcon } from '../icons';
+import { Typography } from '../Typography';
+
+export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  /** Unlimited by default. */
+  titleLineCount?: number;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Replaces the icon. */
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. It must not be a control: use `accessory`. */
+  trailing?: ReactNode;
+  /** A separate control at the end of the row. */
+  accessory?: ReactNode;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = 'steel',
+  titleLineCount,
+  icon,
+  tone,
+  leading,
+  trailing,
+  accessory,
+  children,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const rowClasses = clsx(
+    'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4',
+    !accessory && 'pr-4',
+  );
+  const hasChevron = onPress && trailing === undefined && !accessory;
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <View className="flex-1">
+        <Typography variant="bodyStrong" numberOfLines={titleLineCount}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="caption" color={subtitleColor}>
+            {subtitle}
+          </Typography>
+        ) : null}
+        {children}
+      </View>
+      {hasChevron ? <Icon icon={ChevronRightIcon} color="steel" /> : trailing}
+    </>
+  );
+
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Pressable
+          role="button"
+          {...accessibilityProps}
+          onPress={() => onPress()}
+          className={clsx(rowClasses, 'active:bg-flour')}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={rowClasses}>{content}</View>
+      )}
+      {accessory ? <View className="flex-row items-center pr-1">{accessory}</View> : null}
+    </View>
+  );
+}
+
+/** Joins the parts of a subtitle, skipping the empty ones. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

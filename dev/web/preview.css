@@ -1,0 +1,53 @@
+@font-face {
+  font-family: Fraunces-Bold;
+  src: url('../../assets/fonts/Fraunces-Bold.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-Regular;
+  src: url('../../assets/fonts/PlusJakartaSans-Regular.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: url('../../assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-Bold;
+  src: url('../../assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+
+body {
+  overflow: hidden;
+  color-scheme: light dark;
+  background: var(--color-linen);
+  text-rendering: geometricPrecision;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  height: 100dvh;
+}
+
+/* A phone draws no scrollbar track, and no focus ring inside a field's own border. */
+* {
+  scrollbar-width: none;
+}
+input:focus,
+textarea:focus,
+[tabindex='-1']:focus {
+  outline: none;
+}
+input.text-transparent {
+  caret-color: transparent;
+  opacity: 0;
+}
+
+.phone-frame {
+  box-sizing: content-box;
+  width: 390px;
+  height: min(844px, 100dvh - 48px);
+  overflow: hidden;
+  border: 10px solid var(--color-scrim);
+  border-radius: 40px;
+  background: var(--color-linen);
+}

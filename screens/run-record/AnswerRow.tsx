@@ -1,0 +1,96 @@
+import {
+  findLimitViolation,
+  formatLimits,
+  formatLimitViolation,
+  formatTemperature,
+  type Answer,
+  type TemplateItem,
+} from '@sidetowel/shared';
+import { View } from 'react-native';
+import { ITEM_TYPE_ICONS } from '../../components/domain-icons';
+import { FileRow } from '../../components/files/FileRow';
+import { Icon } from '../../components/Icon';
+import {
+  ChartLineIcon,
+  CheckIcon,
+  CircleSlashIcon,
+  TriangleAlertIcon,
+} from '../../components/icons';
+import { joinDetails, ListRow } from '../../components/lists/ListRow';
+import { Typography } from '../../components/Typography';
+import { useUser } from '../../hooks/useUser';
+import type { ViewableFile } from '../../services/attachment-uri';
+
+interface AnswerRowProps {
+  item: TemplateItem;
+  answer: Answer | undefined;
+  photo: ViewableFile | undefined;
+  onOpenChart?(): void;
+}
+
+function ReadingRow({
+  item,
+  answer,
+  fahrenheit,
+  onOpenChart,
+}: AnswerRowProps & { fahrenheit: number }) {
+  const { tempUnit } = useUser();
+  const violation = findLimitViolation(fahrenheit, item);
+  return (
+    <>
+      <ListRow
+        title={item.label}
+        subtitle={joinDetails(
+          violation && formatLimitViolation(fahrenheit, violation, tempUnit),
+          formatLimits(item, tempUnit),
+        )}
+        icon={violation ? TriangleAlertIcon : ITEM_TYPE_ICONS.temp}
+        tone={violation ? 'danger' : 'safe'}
+        onPress={onOpenChart}
+        trailing={
+          <>
+            <Typography variant="value" color={violation ? 'danger' : 'iron'}>
+              {formatTemperature(fahrenheit, tempUnit)}
+            </Typography>
+            {onOpenChart && <Icon icon={ChartLineIcon} color="steel" size="inline" />}
+          </>
+        }
+      />
+      {answer?.correctiveNote ? (
+        <View className="mx-4 mb-3 rounded-input bg-linen p-3">
+          <Typography variant="label" color="steel">
+            Corrective action
+          </Typography>
+          <Typography>{answer.correctiveNote}</Typography>
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+export function AnswerRow(props: AnswerRowProps) {
+  const { item, answer, photo } = props;
+  const value = answer?.value;
+  const title = item.label;
+  if (photo) return <FileRow file={photo} title={title} />;
+  if (answer?.skipReason)
+    return (
+      <ListRow
+        title={title}
+        subtitle={joinDetails("Couldn't do", answer.skipReason)}
+        icon={CircleSlashIcon}
+        tone="warn"
+      />
+    );
+  if (typeof value === 'number') return <ReadingRow {...props} fahrenheit={value} />;
+  if (value === true)
+    return <ListRow title={title} subtitle="Checked" icon={CheckIcon} tone="safe" />;
+  return (
+    <ListRow
+      title={title}
+      subtitle={value || 'Not answered'}
+      icon={ITEM_TYPE_ICONS[item.type]}
+      tone={value ? 'safe' : 'neutral'}
+    />
+  );
+}

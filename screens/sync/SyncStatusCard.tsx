@@ -1,0 +1,83 @@
+import pluralize from 'pluralize';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { SyncBadge } from '../../components/tasks/SyncBadge';
+import { Typography } from '../../components/Typography';
+import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
+import { useAppNavigation } from '../../hooks/useNavigation';
+import { useIsOnline } from '../../hooks/useQueuedRuns';
+import { useSessionServices } from '../../hooks/useServices';
+import { listPendingFiles, type QueuedRun } from '../../services/sync/queued-run';
+
+function describeSyncState(queuedRun: QueuedRun, isOnline: boolean): string {
+  const fileCount = listPendingFiles(queuedRun).length;
+  const whatIsWaiting = queuedRun.receipt
+    ? `The answers are sent. ${pluralize('file', fileCount, true)} ${pluralize('is', fileCount)} still on this phone.`
+    : 'This run is saved on this phone.';
+  if (queuedRun.syncState === 'refused')
+    return `${whatIsWaiting} The server did not accept it: ${queuedRun.errorMessage}`;
+  if (!isOnline) return `${whatIsWaiting} Sending starts when you have a signal.`;
+  return `${whatIsWaiting} ${queuedRun.errorMessage ? 'The server is not answering, so the app keeps trying.' : 'Sending now.'}`;
+}
+
+interface SyncStatusCardProps {
+  queuedRun: QueuedRun;
+  onDiscarded?(): void;
+  /** Names the run, where the screen around the card does not. */
+  children?: ReactNode;
+}
+
+/** Why a run has not synced, and what its author can do about it. */
+export function SyncStatusCard({ queuedRun, onDiscarded, children }: SyncStatusCardProps) {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { syncEngine } = useSessionServices();
+  const { askConfirmation } = useFeedback();
+  const { run, receipt, syncState } = queuedRun;
+
+  const [discardRun] = useAsyncAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: receipt ? 'Discard the unsent files?' : 'Discard this run?',
+      message: receipt
+        ? 'The answers stay on record without them.'
+        : 'It exists only on this phone, so its answers will be lost.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await syncEngine.discardRun(run.id);
+    onDiscarded?.();
+  });
+
+  return (
+    <Card className="gap-2">
+      <View className="flex-row">
+        <SyncBadge syncState={syncState} />
+      </View>
+      {children}
+      <Typography color="steel">{describeSyncState(queuedRun, isOnline)}</Typography>
+      {syncState !== 'local' && (
+        <View className="flex-row flex-wrap gap-3 pt-1">
+          <ActionButton label="Retry" size="small" onPress={() => syncEngine.retryRun(run.id)} />
+          {syncState === 'refused' && !receipt && (
+            <ActionButton
+              label="Fix"
+              variant="secondary"
+              size="small"
+              onPress={() => navigation.navigate('FixRun', { runId: run.id })}
+            />
+          )}
+          <ActionButton
+            label="Discard"
+            variant="destructiveText"
+            size="small"
+            className="ml-auto"
+            onPress={discardRun}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { DeleteIcon } from '../../components/icons';
+import { Typography } from '../../components/Typography';
+import { MINUS, type KeypadKey } from './keypad-input';
+
+const KEY_COLUMNS: KeypadKey[][] = [
+  ['1', '4', '7', MINUS],
+  ['2', '5', '8', '0'],
+  ['3', '6', '9', '.'],
+];
+
+const KEY_LABELS: Partial<Record<KeypadKey, string>> = {
+  [MINUS]: 'Minus',
+  '.': 'Decimal point',
+  backspace: 'Delete',
+};
+
+interface KeypadProps {
+  onKey(key: KeypadKey): void;
+  actionLabel: string;
+  onAction(): void;
+}
+
+function Key({ value, onKey }: { value: KeypadKey } & Pick<KeypadProps, 'onKey'>) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={KEY_LABELS[value] ?? value}
+      onPress={() => onKey(value)}
+      className="h-14 items-center justify-center rounded-input bg-flour active:bg-seam"
+    >
+      {value === 'backspace' ? (
+        <Icon icon={DeleteIcon} size="large" />
+      ) : (
+        <Typography variant="key">{value}</Typography>
+      )}
+    </Pressable>
+  );
+}
+
+/** The app's own number pad, because many phones' number pads have no minus. */
+export function Keypad({ onKey, actionLabel, onAction }: KeypadProps) {
+  return (
+    <View className="flex-row gap-2">
+      {KEY_COLUMNS.map(column => (
+        <View key={column[0]} className="flex-1 gap-2">
+          {column.map(value => (
+            <Key key={value} value={value} onKey={onKey} />
+          ))}
+        </View>
+      ))}
+      <View className="flex-1 gap-2">
+        <Key value="backspace" onKey={onKey} />
+        <Pressable
+          role="button"
+          onPress={() => onAction()}
+          className="flex-1 items-center justify-center rounded-input bg-stripe active:opacity-70"
+        >
+          <Typography variant="leadStrong" color="surface" maxFontSizeMultiplier={1}>
+            {actionLabel}
+          </Typography>
+        </Pressable>
+      </View>
+    </View>
+  );
+}

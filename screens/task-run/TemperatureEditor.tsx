@@ -1,0 +1,123 @@
+import { findLimitViolation, formatLimitViolation, parseTemperature } from '@sidetowel/shared';
+import { Pressable, TextInput, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import type { BadgeProps } from '../../components/Badge';
+import { CheckIcon, TriangleAlertIcon } from '../../components/icons';
+import { ErrorText } from '../../components/Notice';
+import { Typography } from '../../components/Typography';
+import { ItemCard, type ItemEditorProps } from './ItemCard';
+import { LimitRange } from './LimitRange';
+import { listCorrectiveActions } from './note-suggestions';
+import { NoteEditor } from './NoteEditor';
+
+function ReadingInput({
+  state: { item, answer },
+  flow,
+  isOutOfRange,
+}: ItemEditorProps & { isOutOfRange: boolean }) {
+  const isKeypadOpen = flow.focus?.isKeypadOpen;
+  const display = (
+    <View className="flex-row items-baseline gap-1.5" aria-hidden>
+      <Typography
+        variant="reading"
+        color={isOutOfRange ? 'danger' : answer.text ? 'iron' : 'steel'}
+        numberOfLines={1}
+        className="shrink"
+      >
+        {answer.text || '––'}
+      </Typography>
+      <Typography variant="title" color={isOutOfRange ? 'danger' : 'steel'}>
+        °{flow.draft.unit}
+      </Typography>
+    </View>
+  );
+
+  if (!isKeypadOpen) {
+    return (
+      <Pressable
+        role="button"
+        aria-label={`Change the reading, ${answer.text}`}
+        onPress={() => flow.setKeypadOpen(true)}
+        className="flex-1 active:opacity-70"
+      >
+        {display}
+      </Pressable>
+    );
+  }
+  return (
+    <View className="flex-1">
+      {display}
+      {/* A transparent input receives a hardware keyboard, pasted text and screen reader focus. */}
+      <TextInput
+        aria-label={`${item.label}, °${flow.draft.unit}`}
+        value={answer.text}
+        onChangeText={flow.typeReading}
+        onSubmitEditing={flow.advance}
+        submitBehavior="submit"
+        autoFocus
+        selectTextOnFocus
+        caretHidden
+        autoCorrect={false}
+        showSoftInputOnFocus={false}
+        selectionColor="transparent"
+        className="absolute inset-0 text-transparent"
+      />
+    </View>
+  );
+}
+
+export function TemperatureEditor({ state, flow }: ItemEditorProps) {
+  const { item, answer, error } = state;
+  const { unit } = flow.draft;
+  const parsed = parseTemperature(answer.text, unit, item);
+  const reading = flow.isReadingSettled && parsed.kind === 'valid' ? parsed.fahrenheit : null;
+  const violation = reading === null ? null : findLimitViolation(reading, item);
+  const showsError =
+    error?.field === 'value' && flow.isReadingSettled && (state.isAnswered || flow.hasTriedSubmit);
+
+  function getBadge(): BadgeProps | undefined {
+    if (reading === null || (item.minTemp === null && item.maxTemp === null)) return undefined;
+    if (!violation) return { tone: 'safe', icon: CheckIcon, label: 'In range' };
+    return {
+      tone: 'danger',
+      icon: TriangleAlertIcon,
+      label: formatLimitViolation(reading, violation, unit),
+    };
+  }
+
+  return (
+    <ItemCard label={item.label} badge={getBadge()}>
+      <View className="flex-row items-center">
+        <ReadingInput state={state} flow={flow} isOutOfRange={violation !== null} />
+        {item.required && !state.isAnswered && (
+          <ActionButton
+            label="Couldn't do this"
+            variant="text"
+            size="small"
+            onPress={() => flow.skipItem(state)}
+          />
+        )}
+      </View>
+      {showsError && <ErrorText message={error.message} />}
+      <LimitRange
+        limits={item}
+        unit={unit}
+        marker={
+          reading === null ? null : { fahrenheit: reading, tone: violation ? 'danger' : 'safe' }
+        }
+      />
+      {violation && (
+        <NoteEditor
+          question="What did you do about it?"
+          explanation="A corrective action is required. Your manager will see it."
+          label="Corrective action"
+          placeholder="Describe the corrective action"
+          suggestions={listCorrectiveActions(violation)}
+          value={answer.correctiveNote}
+          onChange={correctiveNote => flow.updateAnswer(item.id, { correctiveNote })}
+          onFocus={() => flow.setKeypadOpen(false)}
+        />
+      )}
+    </ItemCard>
+  );
+}

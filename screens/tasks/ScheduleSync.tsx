@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { useLocations } from '../../hooks/useLocations';
+import { useAppDispatch } from '../../hooks/useStore';
+import { api } from '../../store/api';
+import { useGetScheduleQuery, useGetScheduleRevisionQuery } from '../../store/endpoints/tasks';
+
+/** A user with more locations than this has only the selected one cached for offline use. */
+const MAX_CACHED_LOCATIONS = 5;
+
+const SELECTED_POLL_INTERVAL_MS = 10_000;
+const UNSELECTED_POLL_INTERVAL_MS = 60_000;
+
+function LocationScheduleSync({
+  locationId,
+  isSelected,
+}: {
+  locationId: string;
+  isSelected: boolean;
+}) {
+  const dispatch = useAppDispatch();
+  const schedule = useGetScheduleQuery(locationId);
+  const poll = useGetScheduleRevisionQuery(locationId, {
+    pollingInterval: isSelected ? SELECTED_POLL_INTERVAL_MS : UNSELECTED_POLL_INTERVAL_MS,
+    skipPollingIfUnfocused: true,
+  });
+
+  // Only a poll that started after the schedule's last fetch counts, so each triggers one refetch.
+  const isPollNewer =
+    !poll.isFetching &&
+    !poll.isError &&
+    (poll.startedTimeStamp ?? 0) > (schedule.startedTimeStamp ?? Infinity);
+  const isOutdated =
+    isPollNewer && !schedule.isFetching && poll.data?.revision !== schedule.data?.revision;
+
+  useEffect(() => {
+    if (isOutdated) dispatch(api.util.invalidateTags(['Task', 'Run']));
+  }, [dispatch, isOutdated]);
+
+  return null;
+}
+
+/** Keeps schedules cached for offline use, and refreshes them when a coworker changes a task. */
+export function ScheduleSync() {
+  const { locations, selectedLocation } = useLocations();
+  return locations
+    .filter(location => location === selectedLocation || locations.length <= MAX_CACHED_LOCATIONS)
+    .map(location => (
+      <LocationScheduleSync
+        key={location.id}
+        locationId={location.id}
+        isSelected={location === selectedLocation}
+      />
+    ));
+}

@@ -1,0 +1,52 @@
+import type { TaskGroup } from '@sidetowel/shared';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { GroupedList } from '../../components/lists/GroupedList';
+import type { PagedQueryResult } from '../../components/lists/useNextPage';
+import { TaskRow } from '../../components/tasks/TaskRow';
+import { useLocations } from '../../hooks/useLocations';
+import type { GroupedTasks } from '../../hooks/useTaskGroups';
+import type { Tone } from '../../theme/tones';
+
+export const TASK_GROUP_STYLES: Record<TaskGroup, { title: string; tone: Tone }> = {
+  overdue: { title: 'Overdue', tone: 'danger' },
+  due_today: { title: 'Due today', tone: 'brand' },
+  done: { title: 'Done', tone: 'safe' },
+  missed: { title: 'Missed', tone: 'danger' },
+  upcoming: { title: 'Upcoming 7 days', tone: 'neutral' },
+  later: { title: 'Later', tone: 'neutral' },
+};
+
+interface TaskListProps {
+  query: PagedQueryResult;
+  groups: GroupedTasks[];
+  now: number;
+  showsLocations: boolean;
+  header?: ReactNode;
+  emptyMessage: ReactElement;
+}
+
+export function TaskList({ groups, now, showsLocations, ...listProps }: TaskListProps) {
+  const { locationsById } = useLocations();
+  const sections = useMemo(
+    () =>
+      groups.map(({ group, tasks, count }) => {
+        const { title, tone } = TASK_GROUP_STYLES[group];
+        return { title, badge: { label: count.toLocaleString('en-US'), tone }, items: tasks };
+      }),
+    [groups],
+  );
+
+  return (
+    <GroupedList
+      {...listProps}
+      sections={sections}
+      renderItem={task => (
+        <TaskRow
+          task={task}
+          now={now}
+          locationName={showsLocations ? locationsById.get(task.locationId)?.name : undefined}
+        />
+      )}
+    />
+  );
+}

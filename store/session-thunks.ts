@@ -1,0 +1,117 @@
+import type { AuthResponse } from '@sidetowel/shared';
+import { API_PATHS } from '../services/api-paths';
+import type { Device } from '../services/device';
+import { DraftStore } from '../services/drafts/draft-store';
+import { ignoreFailure, readJson } from '../services/json-storage';
+import type { QueuedRun } from '../services/sync/queued-run';
+import type { SyncClock } from '../services/sync/retry-tracker';
+import { SyncEngine } from '../services/sync/sync-engine';
+import { api, cacheRestored } from './api';
+import type { AppThunk } from './create-store';
+import { clearQueryCache, readQueryCache } from './query-cache';
+import {
+  SESSION_STORAGE_KEY,
+  sessionEnded,
+  sessionStarted,
+  type SessionState,
+} from './session-slice';
+import { queueChanged } from './sync-slice';
+
+const systemClock: SyncClock = {
+  now: () => Date.now(),
+  schedule(callback, delayMs) {
+    const timeout = setTimeout(callback, delayMs);
+    return () => clearTimeout(timeout);
+  },
+};
+
+function listAcknowledgedIds(runs: QueuedRun[]): string[] {
+  return runs.flatMap(({ run, receipt, uploadedFileIds }) =>
+    receipt ? [run.id, ...uploadedFileIds] : [],
+  );
+}
+
+const publishQueue =
+  (runs: QueuedRun[]): AppThunk<void> =>
+  (dispatch, getState) => {
+    const previousIds = new Set(listAcknowledgedIds(getState().sync.runs));
+    dispatch(queueChanged(runs));
+    if (listAcknowledgedIds(runs).some(id => !previousIds.has(id)))
+      dispatch(api.util.invalidateTags(['Task', 'Run']));
+  };
+
+const startSessionServices =
+  (authorId: string, token: string): AppThunk =>
+  async (dispatch, getState, services) => {
+    const { client, device } = services;
+    const onChange = (runs: QueuedRun[]) => dispatch(publishQueue(runs));
+    const syncEngine = new SyncEngine({
+      authorId,
+      token,
+      client,
+      device,
+      clock: systemClock,
+      onChange,
+    });
+    const drafts = new DraftStore(device, authorId);
+    services.session?.syncEngine.stop();
+    services.session = { syncEngine, drafts };
+    client.token = token;
+    await syncEngine.start();
+    await drafts.loadDrafts(getState().sync.runs.map(({ run }) => run.id));
+  };
+
+async function clearCachedData({ storage, downloads }: Device): Promise<void> {
+  await Promise.all([
+    storage.removeItem(SESSION_STORAGE_KEY),
+    clearQueryCache(storage),
+    downloads.deleteAll(),
+  ]);
+}
+
+/** Resumes the stored session, if any, without using the network. */
+export const restoreSession =
+  (): AppThunk =>
+  async (dispatch, getState, { client, device }) => {
+    const [token, stored, queries] = await Promise.all([
+      device.tokenStorage.readToken(),
+      readJson<SessionState>(device.storage, SESSION_STORAGE_KEY),
+      readQueryCache(device.storage),
+    ]);
+    if (!token || !stored?.user) return;
+    dispatch(cacheRestored({ ...getState().api, queries }));
+    await dispatch(startSessionServices(stored.user.id, token));
+    // The first queued run may already have been answered with a 401.
+    if (client.token === token) dispatch(sessionStarted(stored));
+  };
+
+export const startSession =
+  ({ token, user }: AuthResponse): AppThunk =>
+  async (dispatch, _getState, { device }) => {
+    // Covers a sign-out that was interrupted before it had cleared the previous user's data.
+    await clearCachedData(device);
+    await device.tokenStorage.writeToken(token);
+    dispatch(api.util.resetApiState());
+    await dispatch(startSessionServices(user.id, token));
+    dispatch(sessionStarted({ user }));
+  };
+
+/** Clears the token and cached lists. The queue and drafts stay stored under their author. */
+export const endSession =
+  ({ wasRejected } = { wasRejected: false }): AppThunk =>
+  async (dispatch, _getState, { client, device, session }) => {
+    session?.syncEngine.stop();
+    client.token = null;
+    dispatch(sessionEnded({ wasRejected }));
+    dispatch(queueChanged([]));
+    dispatch(api.util.resetApiState());
+    await Promise.all([device.tokenStorage.deleteToken(), clearCachedData(device)]);
+  };
+
+export const signOut =
+  (): AppThunk =>
+  (dispatch, _getState, { client }) => {
+    // Not awaited: signing out must work offline, and an unused session expires on the server.
+    void ignoreFailure(client.sendRequest({ method: 'POST', url: API_PATHS.signOut }));
+    return dispatch(endSession());
+  };

@@ -1,0 +1,52 @@
+import nativewindPreset from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+import { DARK_COLORS, FONTS, LIGHT_COLORS, RADII, SIZES, TYPE_SCALE } from './theme/tokens';
+
+function mapTokens<Value, Result>(
+  tokens: Record<string, Value>,
+  convert: (value: Value, name: string) => Result,
+) {
+  return Object.fromEntries(
+    Object.entries(tokens).map(([name, value]) => [name, convert(value, name)]),
+  );
+}
+
+const toPixels = (value: number) => `${value}px`;
+
+const toColorVariables = (colors: Record<string, string>) =>
+  Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--color-${name}`, value]));
+
+export default {
+  content: {
+    relative: true,
+    files: [
+      './App.tsx',
+      './{components,device,navigation,screens,theme}/**/*.{ts,tsx}',
+      './dev/web/**/*.tsx',
+    ],
+  },
+  presets: [nativewindPreset],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...mapTokens(LIGHT_COLORS, (_, name) => `var(--color-${name})`),
+    },
+    fontFamily: FONTS,
+    // Each weight is its own font family, so the weight classes would only synthesize bold.
+    fontWeight: {},
+    fontSize: mapTokens(TYPE_SCALE, ({ size, lineHeight }) => [
+      toPixels(size),
+      toPixels(lineHeight),
+    ]),
+    extend: { borderRadius: mapTokens(RADII, toPixels), spacing: mapTokens(SIZES, toPixels) },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': toColorVariables(LIGHT_COLORS),
+        '@media (prefers-color-scheme: dark)': { ':root': toColorVariables(DARK_COLORS) },
+      }),
+    ),
+  ],
+} satisfies Config;
