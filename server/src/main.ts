@@ -1,3 +1,4 @@
+import { Logger } from '@nestjs/common';
 import { config as loadDotenv } from 'dotenv';
 import { systemClock } from './common/clock';
 import { readSettings } from './config/settings';
@@ -14,6 +15,7 @@ async function startServer(): Promise<void> {
   });
   app.enableShutdownHooks();
   await app.listen(settings.port, settings.host);
+  new Logger('Main').log(`Sidetowel is listening on ${await app.getUrl()}`);
 }
 
 startServer().catch((error: unknown) => {

@@ -101,6 +101,12 @@ export class TasksService {
     }
     if (filters.from) query.andWhere('task.dueDate >= :from');
     if (filters.to) query.andWhere('task.dueDate <= :to');
+    if (filters.fromDayOffset !== undefined) {
+      query.andWhere('task.dueDate >= local_day.today + CAST(:fromDayOffset AS integer)');
+    }
+    if (filters.toDayOffset !== undefined) {
+      query.andWhere('task.dueDate <= local_day.today + CAST(:toDayOffset AS integer)');
+    }
     if (filters.status) query.andWhere(TASK_STATUS_CONDITIONS[filters.status]);
     if (filters.group) query.andWhere(TASK_GROUP_CONDITIONS[filters.group]);
     if (filters.flag) query.andWhere(TASK_FLAG_CONDITIONS[filters.flag]);

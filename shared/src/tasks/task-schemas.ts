@@ -9,6 +9,8 @@ import { TASK_STATUSES } from './task-status';
 export const TASK_FLAGS = ['on_time', 'late', 'out_of_range', 'skipped', 'synced_late'] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];
 
+const dayOffsetSchema = z.coerce.number().int().min(-366).max(366);
+
 export const taskFiltersSchema = z
   .object({
     locationId: idSchema,
@@ -22,6 +24,9 @@ export const taskFiltersSchema = z
     /** Inclusive bounds on the local due date. */
     from: calendarDateSchema,
     to: calendarDateSchema,
+    /** The same bounds in days from each location's own today. */
+    fromDayOffset: dayOffsetSchema,
+    toDayOffset: dayOffsetSchema,
     /** Keeps only the tasks for which `isCurrentTask` holds. */
     current: queryBooleanSchema,
   })
