@@ -6,9 +6,15 @@ export interface PushNotification {
   data: Record<string, string>;
 }
 
+export interface PushEvent extends PushNotification {
+  /** False when the push has just arrived; true when the user has opened its notification. */
+  wasOpened: boolean;
+}
+
 export interface PushService {
   /** Resolves to this device's push token, or to null when the user refuses notifications. */
   register(): Promise<string | null>;
-  onMessage(callback: (notification: PushNotification) => void): Unsubscribe;
+  onMessage(callback: (event: PushEvent) => void): Unsubscribe;
+  /** Shows a system notification. */
   showLocal(notification: PushNotification): Promise<void>;
 }

@@ -34,3 +34,6 @@ export interface PushMessage {
 export abstract class PushSender {
   abstract sendPush(message: PushMessage): Promise<void>;
 }
+
+/** A sender throws this when no retry can succeed. The outbox retries after any other error. */
+export class RecipientRejectedError extends Error {}

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { MessagingModule } from '../messaging/messaging.module';
 
-@Module({})
+@Module({ imports: [MessagingModule] })
 export class RemindersModule {}
