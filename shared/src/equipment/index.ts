@@ -1,1 +1,2 @@
-export {};
+export * from './equipment';
+export * from './search-page-query';

@@ -1,1 +1,3 @@
-export {};
+export * from './service';
+export * from './service-category';
+export * from './service-status';

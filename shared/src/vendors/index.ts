@@ -1,1 +1,2 @@
-export {};
+export * from './phone';
+export * from './vendor';

@@ -1,0 +1,14 @@
+import {
+  createTextSchema,
+  locationPageQuerySchema,
+  MAX_NAME_LENGTH,
+  type PageQuery,
+} from '../common';
+
+/** A record matches when it contains every word of `search`. */
+export const searchPageQuerySchema = locationPageQuerySchema.extend({
+  search: createTextSchema(MAX_NAME_LENGTH).optional(),
+});
+
+/** A list query without its paging parameters. */
+export type ListFilters<Query extends PageQuery> = Omit<Query, keyof PageQuery>;
