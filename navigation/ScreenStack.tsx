@@ -8,9 +8,12 @@ const Stack = createNativeStackNavigator();
 export function ScreenStack({ screens }: { screens: Partial<ScreenMap<RootRoutes>> }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {Object.entries(screens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
-      ))}
+      {/* A change of first screen also removes the screens that were pushed over the old one. */}
+      <Stack.Group navigationKey={Object.keys(screens)[0]}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

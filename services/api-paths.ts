@@ -19,6 +19,7 @@ export const API_PATHS = {
   resendInvite: (id: string) => `/invites/${id}/resend`,
   locations: '/locations',
   location: (id: string) => `/locations/${id}`,
+  locationDeletionPreview: (id: string) => `/locations/${id}/deletion-preview`,
   schedule: (locationId: string) => `/locations/${locationId}/schedule`,
   scheduleRevision: (locationId: string) => `/locations/${locationId}/schedule/revision`,
   templates: '/templates',

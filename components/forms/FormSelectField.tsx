@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useFormField } from '../../hooks/useFormField';
-import { ActionButton } from '../ActionButton';
+import { MultiOptionSheet } from '../sheets/MultiOptionSheet';
 import { OptionSheet, type Option } from '../sheets/OptionSheet';
 import { PickerField, type FieldProps } from './FieldFrame';
 
@@ -12,10 +11,6 @@ interface FormSelectFieldProps<Value> extends FieldProps {
 }
 
 const MAX_LISTED_LABELS = 3;
-
-export function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter(other => other !== value) : [...values, value];
-}
 
 export function FormSelectField<Value>({
   name,
@@ -57,7 +52,6 @@ export function FormMultiSelectField<Value>({
     .map(option => option.label);
   const valueText =
     labels.length > MAX_LISTED_LABELS ? `${labels.length} of ${options.length}` : labels.join(', ');
-  const isEverythingSelected = labels.length === options.length;
 
   return (
     <>
@@ -67,27 +61,13 @@ export function FormMultiSelectField<Value>({
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />
-      <OptionSheet
+      <MultiOptionSheet
         title={fieldProps.label}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         options={options}
-        allowsMultiple
-        selectedValues={values}
-        onSelect={value => setValues(toggleValue(values, value))}
-        footer={
-          <View className="flex-row gap-3">
-            <ActionButton
-              label={isEverythingSelected ? 'Clear all' : 'Select all'}
-              variant="secondary"
-              className="flex-1"
-              onPress={() =>
-                setValues(isEverythingSelected ? [] : options.map(option => option.value))
-              }
-            />
-            <ActionButton label="Done" className="flex-1" onPress={() => setIsOpen(false)} />
-          </View>
-        }
+        values={values}
+        onChange={setValues}
       />
     </>
   );

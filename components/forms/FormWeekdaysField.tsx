@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useFormField } from '../../hooks/useFormField';
 import { ErrorText } from '../Notice';
 import { Typography } from '../Typography';
-import { toggleValue } from './FormSelectField';
+import { toggleValue } from '../toggle-value';
 
 /** Holds a list of weekdays, where 0 is Sunday. */
 export function FormWeekdaysField({ name, label }: { name: string; label?: string }) {
