@@ -1,10 +1,23 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  HttpStatus,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
 import {
   createLocationSchema,
+  deleteLocationSchema,
   pageQuerySchema,
   updateLocationSchema,
   type CreateLocationInput,
+  type DeleteLocationInput,
   type Location,
+  type LocationDeletionPreview,
   type Page,
   type PageQuery,
   type UpdateLocationInput,
@@ -12,11 +25,15 @@ import {
 import { AllowRoles, CurrentActor } from '../auth/decorators';
 import { IdParam } from '../common/id-param.decorator';
 import type { Actor } from '../scope/actor';
+import { LocationDeletionService } from './location-deletion.service';
 import { LocationsService } from './locations.service';
 
 @Controller('locations')
 export class LocationsController {
-  constructor(private readonly locations: LocationsService) {}
+  constructor(
+    private readonly locations: LocationsService,
+    private readonly deletion: LocationDeletionService,
+  ) {}
 
   @Get()
   listLocations(
@@ -48,5 +65,25 @@ export class LocationsController {
     @Body({ schema: updateLocationSchema }) input: UpdateLocationInput,
   ): Promise<Location> {
     return this.locations.updateLocation(actor, id, input);
+  }
+
+  @Get(':id/deletion-preview')
+  @AllowRoles('owner')
+  previewDeletion(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+  ): Promise<LocationDeletionPreview> {
+    return this.deletion.previewDeletion(actor, id);
+  }
+
+  @Delete(':id')
+  @AllowRoles('owner')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  deleteLocation(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body({ schema: deleteLocationSchema }) input: DeleteLocationInput,
+  ): Promise<void> {
+    return this.deletion.deleteLocation(actor, id, input);
   }
 }

@@ -4,11 +4,9 @@ import {
   canAccessLocation,
   canManageLocations,
   findTemplateCrossFieldErrors,
-  getLocalDate,
   type CreateTemplateInput,
   type LocationPageQuery,
   type Page,
-  type Recurrence,
   type Template,
   type TemplateItem,
   type TemplateItemInput,
@@ -26,6 +24,7 @@ import { ScopeService } from '../scope/scope.service';
 import { findMember } from '../users/find-member';
 import { TemplateVersionEntity } from './entities/template-version.entity';
 import { TemplateEntity } from './entities/template.entity';
+import { resolveRecurrence } from './resolve-recurrence';
 
 /** A template before its item ids, start date and equipment locations are filled in. */
 type UnresolvedTemplate = Omit<Template, 'items' | 'recurrence'> &
@@ -108,13 +107,21 @@ export class TemplatesService {
     previous?: Template,
   ): Promise<Template> {
     const errors = findTemplateCrossFieldErrors(unresolved);
+    // A template whose last location was deleted stays editable without one.
+    if (previous?.locationIds.length === 0) delete errors.locationIds;
     if (Object.keys(errors).length > 0) throw new InvalidFieldsException(errors);
 
     const locations = await this.resolveLocations(transaction, actor, unresolved);
     const template: Template = {
       ...unresolved,
       items: unresolved.items.map(toTemplateItem),
-      recurrence: this.resolveRecurrence(unresolved.recurrence, locations, previous?.recurrence),
+      recurrence: resolveRecurrence({
+        recurrence: unresolved.recurrence,
+        dueTime: unresolved.dueTime,
+        previous: previous?.recurrence,
+        locations: locations.filter(location => !location.archived),
+        now: this.clock.now(),
+      }),
       locationIds: locations.map(location => location.id),
     };
     if (template.defaultAssigneeId !== previous?.defaultAssigneeId) {
@@ -145,23 +152,6 @@ export class TemplatesService {
       transaction,
     );
     return transaction.findBy(LocationEntity, { id: In(equipment.map(piece => piece.locationId)) });
-  }
-
-  private resolveRecurrence(
-    input: CreateTemplateInput['recurrence'],
-    locations: LocationEntity[],
-    previous?: Recurrence,
-  ): Recurrence {
-    // The earliest local date, so that no location loses today's task.
-    const today = locations
-      .map(location => getLocalDate(this.clock.now(), location.timeZone))
-      .reduce((earliest, date) => (date < earliest ? date : earliest));
-    const keptStartDate = previous?.type === input.type ? previous.startDate : undefined;
-    const startDate = input.startDate ?? keptStartDate ?? today;
-    if (input.type === 'once' && startDate < today && startDate !== keptStartDate) {
-      throw new InvalidFieldsException({ 'recurrence.startDate': 'Choose today or a later date' });
-    }
-    return { ...input, startDate };
   }
 
   private async assertDefaultAssignee(
