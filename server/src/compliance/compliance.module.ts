@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { LogsModule } from '../logs/logs.module';
+import { ComplianceController } from './compliance.controller';
+import { ComplianceService } from './compliance.service';
+import { DashboardService } from './dashboard.service';
 
-@Module({})
+@Module({
+  imports: [LogsModule],
+  controllers: [ComplianceController],
+  providers: [ComplianceService, DashboardService],
+})
 export class ComplianceModule {}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+/** In the default order. */
 export const DASHBOARD_CARD_IDS = [
   'compliance',
   'overdue',
@@ -9,8 +10,19 @@ export const DASHBOARD_CARD_IDS = [
   'locations',
   'outOfRange',
 ] as const;
+export type DashboardCardId = (typeof DASHBOARD_CARD_IDS)[number];
 
 export const dashboardLayoutSchema = z
   .array(z.object({ id: z.enum(DASHBOARD_CARD_IDS), hidden: z.boolean().default(false) }))
-  .max(DASHBOARD_CARD_IDS.length);
+  .refine(
+    cards => new Set(cards.map(card => card.id)).size === cards.length,
+    'List each card once',
+  );
 export type DashboardLayout = z.output<typeof dashboardLayoutSchema>;
+
+/** Appends the cards that a saved layout does not list, as visible. */
+export function completeDashboardLayout(savedLayout: DashboardLayout | null): DashboardLayout {
+  const savedCards = savedLayout ?? [];
+  const missingIds = DASHBOARD_CARD_IDS.filter(id => !savedCards.some(card => card.id === id));
+  return [...savedCards, ...missingIds.map(id => ({ id, hidden: false }))];
+}

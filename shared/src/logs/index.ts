@@ -1,1 +1,2 @@
-export {};
+export * from './log-entry';
+export * from './reading';
