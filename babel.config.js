@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
-  // zod uses `export * as name`, which React Native's preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod uses `export * as name`, which React Native's preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['transform-inline-environment-variables', { include: ['SIDETOWEL_API_URL'] }],
+  ],
 };
