@@ -17,7 +17,8 @@ const NO_NETWORK = { type: 'none', isConnected: false };
 
 const fetchMock = jest.spyOn(globalThis, 'fetch');
 const mockServerUp = () => fetchMock.mockResolvedValue({ ok: true });
-const mockServerUnreachable = () => fetchMock.mockRejectedValue(new Error('Network request failed'));
+const mockServerUnreachable = () =>
+  fetchMock.mockRejectedValue(new Error('Network request failed'));
 
 async function startConnectivity(networkState) {
   NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(networkState);
