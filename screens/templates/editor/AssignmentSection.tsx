@@ -1,0 +1,113 @@
+import {
+  canAccessLocation,
+  ROLE_LABELS,
+  ROLES,
+  type Equipment,
+  type Location,
+} from '@sidetowel/shared';
+import { useFormikContext } from 'formik';
+import { RefrigeratorIcon, UserIcon, UsersIcon } from '../../../components/icons';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { SectionTitle } from '../../../components/SectionTitle';
+import type { Option } from '../../../components/sheets/OptionSheet';
+import { ANY_ROLE_LABELS } from '../../../components/tasks/task-text';
+import { useFormField } from '../../../hooks/useFormField';
+import { useLocations } from '../../../hooks/useLocations';
+import { useListMembersQuery } from '../../../store/endpoints/members';
+import { LocationsRow } from '../fields/LocationsRow';
+import { MultiSelectRow, SelectRow } from '../fields/SelectRow';
+import { filterByIds } from '../template-locations';
+import { summarizeLocations, summarizeNames } from '../template-text';
+import type { TemplateValues } from './template-form';
+
+interface AssignmentSectionProps {
+  /** Every piece that the user can choose. */
+  equipment: Equipment[];
+  /** The locations that get tasks with the form's current values. */
+  taskLocations: Location[];
+}
+
+const ROLE_OPTIONS: Option<string | null>[] = [
+  { value: null, label: 'Anyone', icon: UsersIcon },
+  ...ROLES.map(role => ({ value: role, label: ANY_ROLE_LABELS[role], icon: UsersIcon })).reverse(),
+];
+
+function EquipmentRow({ equipment, taskLocations }: AssignmentSectionProps) {
+  const { locationsById } = useLocations();
+  const equipmentIds = useFormField<string[]>('equipmentIds').value;
+  const names = filterByIds(equipment, equipmentIds).map(piece => piece.name);
+  const emptyText = equipmentIds.length > 0 ? 'Linked equipment' : 'No equipment';
+  return (
+    <MultiSelectRow
+      name="equipmentIds"
+      label="Equipment"
+      icon={RefrigeratorIcon}
+      valueText={summarizeNames(names, 'piece') || emptyText}
+      hint={
+        names.length > 0
+          ? `One task per piece, at ${summarizeLocations(taskLocations)}`
+          : 'Each piece gets its own tasks'
+      }
+      options={equipment.map(({ id, name, locationId }) => ({
+        value: id,
+        label: name,
+        description: locationsById.get(locationId)?.name,
+      }))}
+    />
+  );
+}
+
+function AssigneeRow({ taskLocations }: Pick<AssignmentSectionProps, 'taskLocations'>) {
+  const { data: members = [] } = useListMembersQuery();
+  const assignee = useFormField<string | null>('assignee').value;
+  const { error } = useFormField('defaultAssigneeId');
+  const assignedMember = members.find(member => member.id === assignee);
+
+  const memberOptions = members
+    .filter(
+      member =>
+        member === assignedMember || taskLocations.some(({ id }) => canAccessLocation(member, id)),
+    )
+    .map(({ id, name, role }) => ({
+      value: id,
+      label: name,
+      description: ROLE_LABELS[role],
+      icon: UserIcon,
+    }));
+  const options = [...ROLE_OPTIONS, ...memberOptions];
+  const unassignedLocations = taskLocations.filter(
+    ({ id }) => assignedMember && !canAccessLocation(assignedMember, id),
+  );
+
+  return (
+    <SelectRow
+      name="assignee"
+      label="Assigned to"
+      icon={UserIcon}
+      valueText={options.find(option => option.value === assignee)?.label ?? 'A team member'}
+      hint={
+        unassignedLocations.length > 0
+          ? `Unassigned at ${summarizeLocations(unassignedLocations)}, where they do not work`
+          : 'Who is assigned and reminded'
+      }
+      error={error}
+      options={options}
+    />
+  );
+}
+
+export function AssignmentSection({ equipment, taskLocations }: AssignmentSectionProps) {
+  const hasLinkedEquipment = useFormikContext<TemplateValues>().values.equipmentIds.length > 0;
+  return (
+    <>
+      <SectionTitle title="Where and who" />
+      <RowGroup>
+        {!hasLinkedEquipment && <LocationsRow />}
+        {(hasLinkedEquipment || equipment.length > 0) && (
+          <EquipmentRow equipment={equipment} taskLocations={taskLocations} />
+        )}
+        <AssigneeRow taskLocations={taskLocations} />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { MapPinIcon } from '../../../components/icons';
+import { useFormField } from '../../../hooks/useFormField';
+import { useLocations } from '../../../hooks/useLocations';
+import { filterByIds } from '../template-locations';
+import { summarizeLocations } from '../template-text';
+import { MultiSelectRow } from './SelectRow';
+
+/** Edits the form's `locationIds`. An archived location is listed only while it is selected. */
+export function LocationsRow() {
+  const locationIds = useFormField<string[]>('locationIds').value;
+  const locations = [...useLocations().locationsById.values()].filter(
+    location => !location.archived || locationIds.includes(location.id),
+  );
+  return (
+    <MultiSelectRow
+      name="locationIds"
+      label="Locations"
+      icon={MapPinIcon}
+      valueText={summarizeLocations(filterByIds(locations, locationIds)) || 'Choose locations'}
+      hint="Each location gets its own tasks"
+      options={locations.map(({ id, name, city, archived }) => ({
+        value: id,
+        label: name,
+        description: archived ? 'Archived' : city,
+      }))}
+    />
+  );
+}
