@@ -28,6 +28,7 @@ export interface Service {
 
 export interface ServiceVisit {
   id: string;
+  serviceId: string;
   date: CalendarDate;
   vendorName: string | null;
   recordedByName: string;
