@@ -1,54 +1,98 @@
-import { In, type EntityManager } from 'typeorm';
+import {
+  calculateTaskInstants,
+  canAccessLocation,
+  type CalendarDate,
+  type TaskInstants,
+} from '@sidetowel/shared';
+import { Any, type EntityManager } from 'typeorm';
 import { EquipmentEntity } from '../equipment/entities/equipment.entity';
 import { LocationEntity } from '../locations/entities/location.entity';
 import type { TemplateEntity } from '../templates/entities/template.entity';
-import type { UserEntity } from '../users/entities/user.entity';
 import { findMember } from '../users/find-member';
 import { GenerationCursorEntity } from './entities/generation-cursor.entity';
 
-/** Every record that decides which tasks a template makes. */
-export interface GenerationInput {
-  template: TemplateEntity;
-  /** The template's present and former locations. */
-  locations: LocationEntity[];
-  cursorsByLocationId: Map<string, GenerationCursorEntity>;
-  activeEquipment: EquipmentEntity[];
-  defaultAssignee: UserEntity | null;
+export type TaskTiming = TaskInstants<Date> & { timeZone: string };
+
+/** Limits generation to one location. Without `locationId` it covers all of them. */
+export interface LocationFilter {
+  locationId?: string;
 }
 
-export async function loadGenerationInput(
-  transaction: EntityManager,
-  template: TemplateEntity,
-): Promise<GenerationInput> {
-  const cursors = await transaction.findBy(GenerationCursorEntity, { templateId: template.id });
-  const cursorsByLocationId = new Map(cursors.map(cursor => [cursor.locationId, cursor]));
-  const locationIds = new Set([...template.locationIds, ...cursorsByLocationId.keys()]);
-  return {
-    template,
-    cursorsByLocationId,
-    locations: await transaction.findBy(LocationEntity, { id: In([...locationIds]) }),
-    activeEquipment: await transaction.findBy(EquipmentEntity, {
-      id: In(template.equipmentIds),
-      retired: false,
-    }),
-    defaultAssignee: await findMember(transaction, template.orgId, template.defaultAssigneeId),
+/** Everything that decides which tasks one template makes at one location. */
+export interface GenerationInput {
+  template: TemplateEntity;
+  location: LocationEntity;
+  /** Undefined until the template has been generated at the location. */
+  cursor: GenerationCursorEntity | undefined;
+  /**
+   * The `equipmentId` of each task that a scheduled day gets: `[null]` for a template without
+   * equipment, and `[]` while the template is inactive at the location.
+   */
+  equipmentIds: (string | null)[];
+  assigneeId: string | null;
+  getTiming(dueDate: CalendarDate): TaskTiming;
+}
+
+export function groupByLocationId<Row extends { locationId: string }>(
+  rows: Row[],
+): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>(rows.map(row => [row.locationId, []]));
+  for (const row of rows) groups.get(row.locationId)?.push(row);
+  return groups;
+}
+
+/** Memoized, because a template's locations share a few time zones. */
+function createTimingCalculator({ dueTime, opensHoursBefore }: TemplateEntity) {
+  const cache = new Map<string, TaskTiming>();
+  return (dueDate: CalendarDate, timeZone: string): TaskTiming => {
+    const key = `${dueDate} ${timeZone}`;
+    const timing = cache.get(key) ?? {
+      timeZone,
+      ...calculateTaskInstants({ dueDate, dueTime, timeZone, opensHoursBefore }),
+    };
+    cache.set(key, timing);
+    return timing;
   };
 }
 
-/**
- * The `equipmentId` of each task that a scheduled day gets at a location: `[null]` for a template
- * without equipment, and `[]` where the template is inactive.
- */
-export function listTargetEquipmentIds(
-  input: GenerationInput,
-  locationId: string,
-): (string | null)[] {
-  const { template } = input;
-  const location = input.locations.find(({ id }) => id === locationId);
-  if (template.archived || location?.archived || !template.locationIds.includes(locationId))
-    return [];
-  if (template.equipmentIds.length === 0) return [null];
-  return input.activeEquipment
-    .filter(piece => piece.locationId === locationId)
-    .map(piece => piece.id);
+/** Loads one input for each present and former location of `template` that matches `filter`. */
+export async function loadGenerationInputs(
+  transaction: EntityManager,
+  template: TemplateEntity,
+  filter: LocationFilter,
+): Promise<GenerationInput[]> {
+  const cursorsByLocationId = groupByLocationId(
+    await transaction.findBy(GenerationCursorEntity, { templateId: template.id, ...filter }),
+  );
+  const locations = await transaction.findBy(LocationEntity, {
+    id: filter.locationId ?? Any([...template.locationIds, ...cursorsByLocationId.keys()]),
+  });
+  const hasEquipment = template.equipmentIds.length > 0;
+  const equipmentByLocationId = groupByLocationId(
+    hasEquipment
+      ? await transaction.findBy(EquipmentEntity, {
+          id: Any(template.equipmentIds),
+          retired: false,
+          ...filter,
+        })
+      : [],
+  );
+  const assignee = await findMember(transaction, template.orgId, template.defaultAssigneeId);
+  const presentLocationIds = new Set(template.locationIds);
+  const calculateTiming = createTimingCalculator(template);
+
+  return locations.map(location => {
+    const isActive =
+      !template.archived && !location.archived && presentLocationIds.has(location.id);
+    const equipment = equipmentByLocationId.get(location.id) ?? [];
+    const equipmentIds = hasEquipment ? equipment.map(piece => piece.id) : [null];
+    return {
+      template,
+      location,
+      cursor: cursorsByLocationId.get(location.id)?.[0],
+      equipmentIds: isActive ? equipmentIds : [],
+      assigneeId: assignee && canAccessLocation(assignee, location.id) ? assignee.id : null,
+      getTiming: dueDate => calculateTiming(dueDate, location.timeZone),
+    };
+  });
 }

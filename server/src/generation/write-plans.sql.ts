@@ -1,7 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import type { TemplateEntity } from '../templates/entities/template.entity';
 import { GenerationCursorEntity } from './entities/generation-cursor.entity';
-import type { LocationPlan, PlannedTask } from './plan-tasks';
+import type { LocationPlan } from './plan-tasks';
 
 // One array parameter per column, because a VALUES list of this size exceeds the bind limit.
 // The WHERE clause protects a task that a run completed after the plan was made.
@@ -38,17 +38,8 @@ const UPSERT_TASKS_SQL = `
     missed_at = excluded.missed_at
   WHERE tasks.completed_at IS NULL`;
 
-const UNNESTED_PROPERTIES: (keyof PlannedTask)[] = [
-  'locationId',
-  'equipmentId',
-  'assigneeId',
-  'dueDate',
-  'timeZone',
-  'opensAt',
-  'dueAt',
-  'overdueAt',
-  'missedAt',
-];
+const TASK_PROPERTIES = ['locationId', 'equipmentId', 'assigneeId', 'dueDate'] as const;
+const TIMING_PROPERTIES = ['timeZone', 'opensAt', 'dueAt', 'overdueAt', 'missedAt'] as const;
 
 const HIDE_TASKS_SQL = 'UPDATE tasks SET hidden = TRUE WHERE id = ANY($1) AND completed_at IS NULL';
 
@@ -65,7 +56,8 @@ export async function writePlans(
     template.version,
     template.category,
     template.defaultRole,
-    ...UNNESTED_PROPERTIES.map(property => tasks.map(task => task[property])),
+    ...TASK_PROPERTIES.map(property => tasks.map(task => task[property])),
+    ...TIMING_PROPERTIES.map(property => tasks.map(task => task.timing[property])),
   ]);
   await transaction.query(HIDE_TASKS_SQL, [plans.flatMap(plan => plan.hiddenTaskIds)]);
   await transaction.upsert(

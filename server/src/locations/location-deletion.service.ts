@@ -1,18 +1,20 @@
 import { Injectable } from '@nestjs/common';
 import {
-  normalizeSearchText,
-  type DeleteLocationInput,
+  findNameMismatch,
+  type NameConfirmationInput,
   type LocationDeletionPreview,
 } from '@sidetowel/shared';
 import { And, ArrayContainedBy, ArrayContains, EntityManager, IsNull, Not } from 'typeorm';
 import { AttachmentsService } from '../attachments/attachments.service';
 import { AttachmentEntity } from '../attachments/entities/attachment.entity';
 import { InvalidFieldsException } from '../common/exceptions';
+import { DocumentEntity } from '../documents/entities/document.entity';
 import { EquipmentEntity } from '../equipment/entities/equipment.entity';
 import { GenerationService } from '../generation/generation.service';
 import { TaskRunEntity } from '../runs/entities/task-run.entity';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
+import { ServiceEntity } from '../services/entities/service.entity';
 import { TaskEntity } from '../tasks/entities/task.entity';
 import { TemplateEntity } from '../templates/entities/template.entity';
 import { UserEntity } from '../users/entities/user.entity';
@@ -38,6 +40,8 @@ export class LocationDeletionService {
       taskCount: await this.database.countBy(TaskEntity, { locationId, hidden: false }),
       runCount: await this.database.countBy(TaskRunEntity, { locationId }),
       equipmentCount: await this.database.countBy(EquipmentEntity, { locationId }),
+      serviceCount: await this.database.countBy(ServiceEntity, { locationId }),
+      documentCount: await this.database.countBy(DocumentEntity, { locationId }),
       fileCount: await this.database.countBy(AttachmentEntity, {
         orgId,
         locationId,
@@ -53,13 +57,12 @@ export class LocationDeletionService {
   }
 
   /** Foreign keys delete the location's records, and the purge job removes its files. */
-  deleteLocation(actor: Actor, locationId: string, input: DeleteLocationInput): Promise<void> {
+  deleteLocation(actor: Actor, locationId: string, input: NameConfirmationInput): Promise<void> {
     const { orgId } = actor;
     return this.generation.applyChange(orgId, { locationId }, async transaction => {
       const location = await this.scope.getRecord(actor, LocationEntity, locationId, transaction);
-      if (normalizeSearchText(input.name) !== normalizeSearchText(location.name)) {
-        throw new InvalidFieldsException({ name: `Type ${location.name} to confirm` });
-      }
+      const nameErrors = findNameMismatch(input.name, location.name);
+      if (nameErrors) throw new InvalidFieldsException(nameErrors);
       await removeLocationReferences(transaction, location);
       // A run locks its task and then the location. The same order here avoids a deadlock.
       await transaction.delete(TaskEntity, { locationId });

@@ -63,6 +63,8 @@ test('the preview counts the records of that location only', async () => {
     taskCount: 28,
     runCount: 1,
     equipmentCount: 1,
+    serviceCount: 0,
+    documentCount: 0,
     fileCount: 1,
     orphanedTemplateCount: 1,
     orphanedMemberCount: 2,

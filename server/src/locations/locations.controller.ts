@@ -11,11 +11,11 @@ import {
 } from '@nestjs/common';
 import {
   createLocationSchema,
-  deleteLocationSchema,
+  nameConfirmationSchema,
   pageQuerySchema,
   updateLocationSchema,
   type CreateLocationInput,
-  type DeleteLocationInput,
+  type NameConfirmationInput,
   type Location,
   type LocationDeletionPreview,
   type Page,
@@ -82,7 +82,7 @@ export class LocationsController {
   deleteLocation(
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
-    @Body({ schema: deleteLocationSchema }) input: DeleteLocationInput,
+    @Body({ schema: nameConfirmationSchema }) input: NameConfirmationInput,
   ): Promise<void> {
     return this.deletion.deleteLocation(actor, id, input);
   }
