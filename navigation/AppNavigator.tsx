@@ -1,13 +1,19 @@
-import { NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { useColors } from '../hooks/useColors';
 import { useAppSelector } from '../hooks/useStore';
 import { UserContext } from '../hooks/useUser';
+import { DeferInviteContext } from '../screens/auth/defer-invite-context';
 import { FONTS } from '../theme/tokens';
 import { ScreenStack } from './ScreenStack';
 import { SignedInStack } from './SignedInStack';
 import { AUTH_SCREENS } from './stacks/auth';
+import { useInviteLinks } from './useInviteLinks';
 
 const NAVIGATION_FONTS: Theme['fonts'] = {
   regular: { fontFamily: FONTS.regular, fontWeight: 'normal' },
@@ -39,13 +45,23 @@ function useNavigationTheme(): Theme {
 export function AppNavigator() {
   const theme = useNavigationTheme();
   const user = useAppSelector(state => state.session.user);
+  const containerRef = useNavigationContainerRef();
+  const { deferInvite, openDeferredInvite } = useInviteLinks(containerRef);
   return (
     // The key discards the navigation history when the user changes.
-    <NavigationContainer key={user?.id} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={user?.id}
+      ref={containerRef}
+      onReady={openDeferredInvite}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       {user ? (
         <UserContext value={user}>
-          <SignedInStack />
+          <DeferInviteContext value={deferInvite}>
+            <SignedInStack />
+          </DeferInviteContext>
         </UserContext>
       ) : (
         <ScreenStack screens={AUTH_SCREENS} />

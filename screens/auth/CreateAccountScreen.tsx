@@ -5,12 +5,13 @@ import {
   FormPasswordField,
   FormTextField,
 } from '../../components/forms/FormTextField';
-import { StoreIcon, UserIcon } from '../../components/icons';
+import { StoreIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useSignUpMutation } from '../../store/endpoints/auth';
 import { startSession } from '../../store/session-thunks';
+import { FormNameField } from './FormNameField';
 
 export function CreateAccountScreen() {
   const dispatch = useAppDispatch();
@@ -28,13 +29,7 @@ export function CreateAccountScreen() {
       form={form}
       submitLabel="Create account"
     >
-      <FormTextField
-        name="name"
-        label="Your name"
-        icon={UserIcon}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <FormNameField />
       <FormTextField
         name="organizationName"
         label="Restaurant or company"

@@ -49,12 +49,19 @@ export function SignInScreen() {
             onSubmitEditing={() => passwordRef.current?.focus()}
           />
           <FormPasswordField ref={passwordRef} enterKeyHint="go" onSubmitEditing={form.submit} />
-          {form.saveError && <Notice tone="danger" message={form.saveError.message} />}
           <ActionButton
-            label="Sign in"
-            className="mt-2"
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
+            label="Forgot password?"
+            variant="text"
+            size="small"
+            className="-my-2 self-end"
+            onPress={() => navigation.navigate('RequestResetCode', { email: form.values.email })}
+          />
+          {form.saveError && <Notice tone="danger" message={form.saveError.message} />}
+          <ActionButton label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+          <ActionButton
+            label="I have an invite"
+            variant="secondary"
+            onPress={() => navigation.navigate('EnterInviteCode')}
           />
           <View className="flex-row flex-wrap items-center justify-center">
             <Typography color="steel">New here?</Typography>

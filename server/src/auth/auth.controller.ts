@@ -7,6 +7,7 @@ import {
   type SignUpInput,
 } from '@sidetowel/shared';
 import type { Actor } from '../scope/actor';
+import { ThrottleAccount, ThrottleAddress } from '../throttling/throttle.decorators';
 import { AuthService } from './auth.service';
 import { CurrentActor, Public } from './decorators';
 import { SessionsService } from './sessions.service';
@@ -20,12 +21,14 @@ export class AuthController {
 
   @Public()
   @Post('signup')
+  @ThrottleAddress()
   signUp(@Body({ schema: signUpSchema }) input: SignUpInput): Promise<AuthResponse> {
     return this.auth.signUp(input);
   }
 
   @Public()
   @Post('signin')
+  @ThrottleAccount('sign_in')
   @HttpCode(HttpStatus.OK)
   signIn(@Body({ schema: signInSchema }) input: SignInInput): Promise<AuthResponse> {
     return this.auth.signIn(input);

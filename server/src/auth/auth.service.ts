@@ -1,26 +1,26 @@
 import { Injectable, UnauthorizedException } from '@nestjs/common';
-import { hash, verify } from '@node-rs/argon2';
+import { hash } from '@node-rs/argon2';
 import type { AuthResponse, SignInInput, SignUpInput } from '@sidetowel/shared';
-import { EntityManager, IsNull } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
 import { InvalidFieldsException } from '../common/exceptions';
 import { isUniqueViolation } from '../database/query-errors';
 import { OrganizationEntity } from '../organizations/entities/organization.entity';
+import { ThrottleCountersService } from '../throttling/throttle-counters.service';
 import { UserEntity } from '../users/entities/user.entity';
+import { findMemberByEmail } from '../users/find-member';
 import { ProfileService } from '../users/profile.service';
-import { createToken } from './secrets';
+import { verifySecret } from './secrets';
 import { SessionsService } from './sessions.service';
 
 @Injectable()
 export class AuthService {
-  /** Verified when the email is unknown, so that response time does not reveal which exist. */
-  private readonly dummyPasswordHash = hash(createToken());
-
   constructor(
     private readonly database: EntityManager,
     private readonly clock: Clock,
     private readonly sessions: SessionsService,
     private readonly profiles: ProfileService,
+    private readonly throttleCounters: ThrottleCountersService,
   ) {}
 
   async signUp({ name, email, password, organizationName }: SignUpInput): Promise<AuthResponse> {
@@ -49,12 +49,10 @@ export class AuthService {
   }
 
   async signIn({ email, password }: SignInInput): Promise<AuthResponse> {
-    const user = await this.database.findOneBy(UserEntity, { email, removedAt: IsNull() });
-    const isPasswordValid = await verify(
-      user?.passwordHash ?? (await this.dummyPasswordHash),
-      password,
-    );
+    const user = await findMemberByEmail(this.database, email);
+    const isPasswordValid = await verifySecret(user?.passwordHash, password);
     if (!user || !isPasswordValid) throw new UnauthorizedException('Wrong email or password');
+    await this.throttleCounters.resetCounters(email, ['sign_in']);
     return this.startSession(user.id);
   }
 

@@ -1,10 +1,11 @@
 import { DAY_MS } from '@sidetowel/shared';
+import { signIn } from '../../../test/support/accounts';
 import { createOwner, PASSWORD } from '../../../test/support/factories';
 import { setUpTestServer } from '../../../test/support/test-server';
 import { SessionEntity } from './entities/session.entity';
+import { SessionsService } from './sessions.service';
 
 const server = setUpTestServer();
-const signIn = (email, password) => server.createClient().post('/auth/signin', { email, password });
 
 test('signing up makes the user the owner of a new organization', async () => {
   const owner = await createOwner(server, { organizationName: 'Juniper' });
@@ -16,14 +17,16 @@ test('signing up makes the user the owner of a new organization', async () => {
 
 test('sign-in trims the email and ignores its case', async () => {
   const { user } = await createOwner(server);
-  expect((await signIn(` ${user.email.toUpperCase()} `, PASSWORD)).body.user.id).toBe(user.id);
+  expect((await signIn(server, ` ${user.email.toUpperCase()} `, PASSWORD)).body.user.id).toBe(
+    user.id,
+  );
 });
 
 test('a wrong password and an unknown email get the same answer', async () => {
   const { user } = await createOwner(server);
   const expected = { status: 401, body: { message: 'Wrong email or password' } };
-  expect(await signIn(user.email, 'wrong password')).toMatchObject(expected);
-  expect(await signIn('nobody@example.com', PASSWORD)).toMatchObject(expected);
+  expect(await signIn(server, user.email, 'wrong password')).toMatchObject(expected);
+  expect(await signIn(server, 'nobody@example.com', PASSWORD)).toMatchObject(expected);
 });
 
 test('an email cannot sign up twice', async () => {
@@ -57,4 +60,14 @@ test('the database does not hold the session token', async () => {
   const owner = await createOwner(server);
   const session = await server.database.findOneByOrFail(SessionEntity, { userId: owner.user.id });
   expect(JSON.stringify(session)).not.toContain(owner.token);
+});
+
+test.each([
+  [89, 1],
+  [90, 0],
+])('after %i days unused, the cleanup job leaves %i sessions', async (dayCount, expectedCount) => {
+  const { user } = await createOwner(server);
+  server.clock.advance(dayCount * DAY_MS);
+  await server.app.get(SessionsService).deleteExpiredSessions();
+  expect(await server.database.countBy(SessionEntity, { userId: user.id })).toBe(expectedCount);
 });

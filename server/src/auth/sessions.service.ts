@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
 import { DAY_MS, HOUR_MS } from '@sidetowel/shared';
-import { EntityManager } from 'typeorm';
+import { EntityManager, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../common/clock';
 import type { Actor } from '../scope/actor';
 import { SessionEntity } from './entities/session.entity';
@@ -54,5 +55,11 @@ export class SessionsService {
 
   async deleteSession(sessionId: string): Promise<void> {
     await this.database.delete(SessionEntity, sessionId);
+  }
+
+  @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
+  async deleteExpiredSessions(): Promise<void> {
+    const cutoff = new Date(this.clock.now().getTime() - SESSION_IDLE_TIMEOUT_MS);
+    await this.database.delete(SessionEntity, { lastUsedAt: LessThanOrEqual(cutoff) });
   }
 }

@@ -10,3 +10,11 @@ export async function findMember(
   if (userId === null) return null;
   return database.findOneBy(UserEntity, { id: userId, orgId, removedAt: IsNull() });
 }
+
+/** An email belongs to at most one member across all organizations. */
+export function findMemberByEmail(
+  database: EntityManager,
+  email: string,
+): Promise<UserEntity | null> {
+  return database.findOneBy(UserEntity, { email, removedAt: IsNull() });
+}

@@ -5,7 +5,8 @@ import {
   type NotificationPreferences,
 } from '../reminders/notification-preferences';
 import { TEMPERATURE_UNITS, type TemperatureUnit } from '../temperature';
-import { personNameSchema } from './auth-schemas';
+import { phoneSchema } from '../vendors/phone';
+import { currentPasswordSchema, organizationNameSchema, personNameSchema } from './auth-schemas';
 import type { Access } from './roles';
 
 /** The signed-in user. */
@@ -21,14 +22,6 @@ export interface User extends Access {
   notificationPreferences: NotificationPreferences;
 }
 
-/** A coworker. `email` and `phone` are null for a caller who cannot manage the team. */
-export interface Member extends Access {
-  id: string;
-  name: string;
-  email: string | null;
-  phone: string | null;
-}
-
 export interface AuthResponse {
   token: string;
   user: User;
@@ -37,9 +30,16 @@ export interface AuthResponse {
 export const updateProfileSchema = z
   .object({
     name: personNameSchema,
+    phone: phoneSchema.nullable(),
     tempUnit: z.enum(TEMPERATURE_UNITS, 'Choose °F or °C'),
     dashboardLayout: dashboardLayoutSchema.nullable(),
     notificationPreferences: notificationPreferencesSchema.partial(),
   })
   .partial();
 export type UpdateProfileInput = z.output<typeof updateProfileSchema>;
+
+export const deleteRequestSchema = z.object({ password: currentPasswordSchema });
+export type DeleteRequestInput = z.output<typeof deleteRequestSchema>;
+
+export const renameOrganizationSchema = z.object({ name: organizationNameSchema });
+export type RenameOrganizationInput = z.output<typeof renameOrganizationSchema>;

@@ -18,6 +18,7 @@ export class SessionEntity {
   lastUsedAt!: Date;
 
   /** Stored on the session, so that signing out stops push to that device. */
+  @Index({ where: 'push_token IS NOT NULL' })
   @Column('text', { nullable: true })
   pushToken!: string | null;
 }

@@ -11,6 +11,7 @@ import { OrganizationRecord } from '../../scope/organization-record';
 @Entity('users')
 @Index(['orgId', 'name'])
 @Index(['email'], { unique: true, where: 'removed_at IS NULL' })
+@Index(['id'], { where: 'deletion_pending' })
 export class UserEntity extends OrganizationRecord {
   @Column('text')
   name!: string;
@@ -44,4 +45,8 @@ export class UserEntity extends OrganizationRecord {
 
   @Column('timestamptz', { nullable: true })
   removedAt!: Date | null;
+
+  /** True from a deletion request until the deletion job has erased the row. */
+  @Column('boolean', { default: false })
+  deletionPending!: boolean;
 }

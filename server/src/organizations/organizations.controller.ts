@@ -1,0 +1,34 @@
+import { Body, Controller, Delete, HttpCode, HttpStatus, Patch } from '@nestjs/common';
+import {
+  nameConfirmationSchema,
+  renameOrganizationSchema,
+  type NameConfirmationInput,
+  type RenameOrganizationInput,
+} from '@sidetowel/shared';
+import { AllowRoles, CurrentActor } from '../auth/decorators';
+import type { Actor } from '../scope/actor';
+import { OrganizationsService } from './organizations.service';
+
+@Controller('organization')
+@AllowRoles('owner')
+export class OrganizationsController {
+  constructor(private readonly organizations: OrganizationsService) {}
+
+  @Patch()
+  @HttpCode(HttpStatus.NO_CONTENT)
+  renameOrganization(
+    @CurrentActor() actor: Actor,
+    @Body({ schema: renameOrganizationSchema }) input: RenameOrganizationInput,
+  ): Promise<void> {
+    return this.organizations.renameOrganization(actor, input.name);
+  }
+
+  @Delete()
+  @HttpCode(HttpStatus.NO_CONTENT)
+  deleteOrganization(
+    @CurrentActor() actor: Actor,
+    @Body({ schema: nameConfirmationSchema }) input: NameConfirmationInput,
+  ): Promise<void> {
+    return this.organizations.deleteOrganization(actor, input.name);
+  }
+}
