@@ -6,6 +6,7 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import axios from 'axios';
+import { Platform } from 'react-native';
 import type { PushNotification, PushService } from '../../services/push-service';
 import { CaughtPushFeed } from '../push/caught-push-feed';
 
@@ -23,6 +24,12 @@ export function createNotifeePushService(apiUrl: string): PushService {
     if (type === EventType.PRESS && detail.notification)
       feed.reportOpened(toPushNotification(detail.notification));
   }
+
+  async function reportInitialNotification(): Promise<void> {
+    const initial = await notifee.getInitialNotification();
+    if (initial) feed.reportOpened(toPushNotification(initial.notification));
+  }
+
   notifee.onForegroundEvent(handleNotifeeEvent);
   notifee.onBackgroundEvent(handleNotifeeEvent);
 
@@ -33,10 +40,8 @@ export function createNotifeePushService(apiUrl: string): PushService {
     },
 
     onMessage(callback) {
-      // Notifee reports the notification that launched the app to the first caller only.
-      void notifee.getInitialNotification().then(initial => {
-        if (initial) feed.reportOpened(toPushNotification(initial.notification));
-      });
+      // iOS reports the notification that launched the app as a foreground event instead.
+      if (Platform.OS === 'android') void reportInitialNotification();
       return feed.subscribe(callback);
     },
 

@@ -1,3 +1,5 @@
+import { InboxScreen } from '../../screens/inbox/InboxScreen';
+import { ReminderPreferencesScreen } from '../../screens/inbox/ReminderPreferencesScreen';
 import type { ScreenMap } from '../screen-map';
 
 export type ReminderRoutes = {
@@ -5,4 +7,7 @@ export type ReminderRoutes = {
   ReminderPreferences: undefined;
 };
 
-export const REMINDER_SCREENS: ScreenMap<ReminderRoutes> = {};
+export const REMINDER_SCREENS: ScreenMap<ReminderRoutes> = {
+  Inbox: InboxScreen,
+  ReminderPreferences: ReminderPreferencesScreen,
+};

@@ -113,9 +113,10 @@ export function describeReminder(event: ReminderEvent, options: ReminderTextOpti
   }
 }
 
-export function sortByUrgency<Event extends ReminderEvent>(events: Event[]): Event[] {
-  const getRank = (event: Event) => REMINDER_KINDS.indexOf(event.kind);
-  return [...events].sort((a, b) => getRank(a) - getRank(b) || a.title.localeCompare(b.title));
+export function sortByUrgency(events: ReminderBatch): ReminderBatch {
+  const getRank = (event: ReminderEvent) => REMINDER_KINDS.indexOf(event.kind);
+  const copy: ReminderBatch = [...events];
+  return copy.sort((a, b) => getRank(a) - getRank(b) || a.title.localeCompare(b.title));
 }
 
 /** "2 tasks overdue, 1 task due". */

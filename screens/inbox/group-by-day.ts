@@ -1,0 +1,26 @@
+import {
+  countDaysBetween,
+  formatDate,
+  getLocalDate,
+  type Instant,
+  type Reminder,
+} from '@sidetowel/shared';
+
+function getDayTitle({ createdAt, timeZone }: Reminder, now: Instant): string {
+  const date = getLocalDate(createdAt, timeZone);
+  const ageInDays = countDaysBetween(date, getLocalDate(now, timeZone));
+  if (ageInDays <= 0) return 'Today';
+  return ageInDays === 1 ? 'Yesterday' : formatDate(date, 'long');
+}
+
+/** Groups reminders, which are newest first, by the day at each one's own location. */
+export function groupByDay(reminders: Reminder[], now: Instant) {
+  const remindersByTitle = new Map<string, Reminder[]>();
+  for (const reminder of reminders) {
+    const title = getDayTitle(reminder, now);
+    const items = remindersByTitle.get(title) ?? [];
+    items.push(reminder);
+    remindersByTitle.set(title, items);
+  }
+  return [...remindersByTitle].map(([title, items]) => ({ title, items }));
+}
