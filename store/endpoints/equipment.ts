@@ -5,10 +5,13 @@ import type {
   EquipmentListQuery,
   ListFilters,
   Page,
+  Task,
+  TaskListQuery,
   UpdateEquipmentInput,
 } from '@sidetowel/shared';
 import { API_PATHS } from '../../services/api-paths';
 import { api, CURSOR_PAGING } from '../api';
+import { findListedRecord, type ApiRootState } from './find-listed-record';
 
 type EquipmentFilters = ListFilters<EquipmentListQuery>;
 
@@ -31,6 +34,10 @@ export const equipmentApi = api.injectEndpoints({
       query: id => ({ url: API_PATHS.equipment(id) }),
       providesTags: ['Equipment', 'Template'],
     }),
+    listEquipmentTasks: build.query<Page<Task>, TaskListQuery & { equipmentId: string }>({
+      query: params => ({ url: API_PATHS.tasks, params }),
+      providesTags: ['Task'],
+    }),
     createEquipment: build.mutation<EquipmentDetail, CreateEquipmentInput>({
       query: data => ({ method: 'POST', url: API_PATHS.equipmentList, data }),
       invalidatesTags: ['Equipment'],
@@ -46,10 +53,18 @@ export const equipmentApi = api.injectEndpoints({
   }),
 });
 
+export function selectListedEquipment(state: ApiRootState, id: string | undefined) {
+  const lists = equipmentApi.util
+    .selectCachedArgsForQuery(state, 'searchEquipment')
+    .map(filters => equipmentApi.endpoints.searchEquipment.select(filters)(state));
+  return findListedRecord(lists, id);
+}
+
 export const {
   useListEquipmentQuery,
   useSearchEquipmentInfiniteQuery,
   useGetEquipmentQuery,
+  useListEquipmentTasksQuery,
   useCreateEquipmentMutation,
   useUpdateEquipmentMutation,
   useDeleteEquipmentMutation,

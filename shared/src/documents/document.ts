@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { attachmentIdListSchema, type Attachment } from '../attachments';
 import { createTextSchema, idSchema, MAX_NAME_LENGTH } from '../common';
-import { searchPageQuerySchema } from '../equipment/search-page-query';
+import { locationIdSchema, searchPageQuerySchema } from '../facility';
 import { calendarDateSchema, type CalendarDate } from '../time';
 import { DOCUMENT_STATUSES, type DocumentStatus } from './document-status';
 
@@ -67,7 +67,7 @@ const documentFieldsSchema = z.object({
   attachmentIds: attachmentIdListSchema.optional(),
 });
 
-export const createDocumentSchema = documentFieldsSchema.extend({ locationId: idSchema });
+export const createDocumentSchema = documentFieldsSchema.extend({ locationId: locationIdSchema });
 export type CreateDocumentInput = z.output<typeof createDocumentSchema>;
 
 export const updateDocumentSchema = documentFieldsSchema.partial();

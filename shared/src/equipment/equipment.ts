@@ -3,13 +3,12 @@ import { attachmentIdListSchema, type Attachment } from '../attachments';
 import {
   createRequiredTextSchema,
   createTextSchema,
-  idSchema,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   queryBooleanSchema,
 } from '../common';
 import { calendarDateSchema, type CalendarDate } from '../time';
-import { searchPageQuerySchema } from './search-page-query';
+import { locationIdSchema, searchPageQuerySchema } from '../facility';
 
 export interface Equipment {
   id: string;
@@ -30,13 +29,13 @@ export interface EquipmentDetail extends Equipment {
 
 const equipmentFieldsSchema = z.object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter a name, such as Walk-in cooler'),
-  type: createRequiredTextSchema(MAX_NAME_LENGTH, 'Choose a type'),
+  type: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the type of equipment'),
   installDate: calendarDateSchema.nullish(),
   notes: createTextSchema(MAX_NOTE_LENGTH).optional(),
   attachmentIds: attachmentIdListSchema.optional(),
 });
 
-export const createEquipmentSchema = equipmentFieldsSchema.extend({ locationId: idSchema });
+export const createEquipmentSchema = equipmentFieldsSchema.extend({ locationId: locationIdSchema });
 export type CreateEquipmentInput = z.output<typeof createEquipmentSchema>;
 
 export const updateEquipmentSchema = equipmentFieldsSchema

@@ -1,2 +1,2 @@
 export * from './equipment';
-export * from './search-page-query';
+export * from '../facility';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { attachmentIdListSchema, type Attachment } from '../attachments';
 import { createTextSchema, idSchema, MAX_NOTE_LENGTH } from '../common';
-import { searchPageQuerySchema } from '../equipment/search-page-query';
+import { locationIdSchema, searchPageQuerySchema } from '../facility';
 import { calendarDateSchema, type CalendarDate } from '../time';
 import type { VendorContact } from '../vendors';
 import { serviceCategorySchema } from './service-category';
@@ -40,7 +40,7 @@ export interface ServiceDetail extends Service {
   visits: ServiceVisit[];
 }
 
-const intervalMessage = 'Enter a number of days from 1 to 3,650';
+const intervalMessage = `Enter a number of days from 1 to ${MAX_INTERVAL_DAYS}`;
 export const intervalDaysSchema = z
   .int(intervalMessage)
   .min(1, intervalMessage)
@@ -58,7 +58,7 @@ const serviceFieldsSchema = z.object({
 });
 
 export const createServiceSchema = serviceFieldsSchema.extend({
-  locationId: idSchema,
+  locationId: locationIdSchema,
   /** Recorded as the first visit. */
   lastDoneAt: calendarDateSchema.nullish(),
 });

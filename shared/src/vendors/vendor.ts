@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { attachmentIdListSchema, type Attachment } from '../attachments';
 import { createRequiredTextSchema, MAX_NAME_LENGTH } from '../common';
-import { searchPageQuerySchema } from '../equipment/search-page-query';
+import { searchPageQuerySchema } from '../facility';
 import { serviceCategorySchema } from '../services/service-category';
 import { phoneSchema } from './phone';
 

@@ -1,9 +1,12 @@
+import { z } from 'zod';
 import {
   createTextSchema,
   locationPageQuerySchema,
   MAX_NAME_LENGTH,
   type PageQuery,
 } from '../common';
+
+export const locationIdSchema = z.uuid('Choose a location').toLowerCase();
 
 /** A record matches when it contains every word of `search`. */
 export const searchPageQuerySchema = locationPageQuerySchema.extend({

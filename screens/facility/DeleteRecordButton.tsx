@@ -1,0 +1,45 @@
+import { ActionButton } from '../../components/ActionButton';
+import { TrashIcon } from '../../components/icons';
+import { useAppNavigation } from '../../hooks/useNavigation';
+import { useConfirmedAction } from './useConfirmedAction';
+
+interface DeleteRecordButtonProps {
+  label: string;
+  recordName: string;
+  /** Says what is deleted with the record. */
+  warning: string;
+  deleteRecord(): Promise<unknown>;
+}
+
+export function DeleteRecordButton({
+  label,
+  recordName,
+  warning,
+  deleteRecord,
+}: DeleteRecordButtonProps) {
+  const navigation = useAppNavigation();
+  const [runConfirmedAction, isRunning] = useConfirmedAction();
+
+  const confirmDeletion = () =>
+    runConfirmedAction({
+      title: `Delete “${recordName}”?`,
+      message: `${warning} This cannot be undone.`,
+      confirmLabel: 'Delete',
+      successMessage: `${recordName} deleted`,
+      async action() {
+        await deleteRecord();
+        if (navigation.isFocused()) navigation.goBack();
+      },
+    });
+
+  return (
+    <ActionButton
+      label={label}
+      icon={TrashIcon}
+      variant="destructiveText"
+      size="small"
+      isLoading={isRunning}
+      onPress={confirmDeletion}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { formatPhone } from '@sidetowel/shared';
+import { Notice } from '../../components/Notice';
+import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
+import { useDeleteVendorMutation } from '../../store/endpoints/vendors';
+import { DeleteRecordButton } from '../facility/DeleteRecordButton';
+import { FilesSection } from '../facility/record-sections';
+import { RecordDetailScreen, RecordFallbackScreen } from '../facility/RecordDetailScreen';
+import { getServiceCategoryIcon } from '../facility/service-category';
+import { SummaryCard } from '../facility/SummaryCard';
+import { CallButton } from './CallButton';
+import { useVendorRecord } from './useVendorRecord';
+
+export function VendorDetailScreen() {
+  const navigation = useAppNavigation();
+  const { vendorId } = useRouteParams<'VendorDetail'>();
+  const [deleteVendor] = useDeleteVendorMutation();
+  const { query, vendor } = useVendorRecord(vendorId);
+  if (!vendor) return <RecordFallbackScreen title="Vendor" query={query} />;
+
+  const isOwnVendor = vendor.orgId !== null;
+  return (
+    <RecordDetailScreen
+      title={vendor.name}
+      query={query}
+      onEdit={isOwnVendor ? () => navigation.navigate('VendorForm', { vendorId }) : undefined}
+      mainButton={<CallButton vendor={vendor} size="large" />}
+      removalButton={
+        isOwnVendor && (
+          <DeleteRecordButton
+            label="Delete vendor"
+            recordName={vendor.name}
+            warning="It is removed from every location and service, and its files are deleted. Past visits keep its name."
+            deleteRecord={() => deleteVendor(vendorId).unwrap()}
+          />
+        )
+      }
+    >
+      <SummaryCard
+        icon={getServiceCategoryIcon(vendor.category)}
+        tone="brand"
+        label={vendor.category}
+        statusLabel={isOwnVendor ? 'Your vendor' : 'Directory'}
+        value={formatPhone(vendor.phone)}
+        caption={`Serves ${vendor.city}`}
+      />
+      {!isOwnVendor && (
+        <Notice message="This entry comes from the shared directory, so it cannot be edited here." />
+      )}
+      <FilesSection attachments={vendor.attachments} />
+    </RecordDetailScreen>
+  );
+}
