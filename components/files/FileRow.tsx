@@ -1,4 +1,4 @@
-import { IMAGE_MIME_TYPES, MEGABYTE } from '@sidetowel/shared';
+import { IMAGE_MIME_TYPES, PENDING_PHOTO_LABEL } from '@sidetowel/shared';
 import { useState } from 'react';
 import { useAsyncAction } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
@@ -8,6 +8,7 @@ import { IconButton } from '../IconButton';
 import { ClockIcon, FileTextIcon, PlayIcon, XIcon } from '../icons';
 import { joinDetails, ListRow } from '../lists/ListRow';
 import { Spinner } from '../Spinner';
+import { formatFileSize } from './file-size';
 import { FileImage } from './FileImage';
 import { PhotoViewer } from './PhotoViewer';
 
@@ -15,12 +16,6 @@ const NO_VIEWER_ERROR: ApiError = {
   status: null,
   message: 'No app on this device can open this file.',
 };
-
-function formatFileSize(byteCount: number): string {
-  return byteCount >= MEGABYTE
-    ? `${(byteCount / MEGABYTE).toFixed(1)} MB`
-    : `${Math.ceil(byteCount / 1024)} KB`;
-}
 
 interface FileRowProps {
   file: ViewableFile;
@@ -46,7 +41,7 @@ export function FileRow({ file, title = file.name, onRemove }: FileRowProps) {
         icon={ClockIcon}
         tone="warn"
         title={title || 'Attachment'}
-        subtitle="Photo not received yet"
+        subtitle={PENDING_PHOTO_LABEL}
       />
     );
   }

@@ -1,12 +1,105 @@
-import { ScrollContent } from '../../components/layout/scrolling';
+import { getReferenceDate, type LogFilters } from '@sidetowel/shared';
+import { useMemo, useState } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { ListFilterIcon, ScrollTextIcon, ShareIcon } from '../../components/icons';
 import { TabScreen, TabTitle } from '../../components/layout/TabScreen';
+import { GroupedList } from '../../components/lists/GroupedList';
+import { StatusMessage } from '../../components/StatusMessage';
+import { useLocations } from '../../hooks/useLocations';
+import { useNow } from '../../hooks/useNow';
+import { usePolling } from '../../hooks/usePolling';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { useRunsMissingFromQuery } from '../../hooks/useRunsMissingFromQuery';
+import { useListLogsInfiniteQuery } from '../../store/endpoints/logs';
+import { ExportNotice } from './ExportNotice';
+import { groupEntriesByDate } from './log-sections';
+import { LogFilterControls } from './LogFilterControls';
+import { LogRow } from './LogRow';
+import { QueuedRunsSection } from './QueuedRunsSection';
+import { useLogExport } from './useLogExport';
+
+function NoLogsMessage({
+  hasFilters,
+  onClearFilters,
+}: {
+  hasFilters: boolean;
+  onClearFilters(): void;
+}) {
+  return hasFilters ? (
+    <StatusMessage
+      icon={ListFilterIcon}
+      title="No runs match"
+      action={{ label: 'Clear filters', variant: 'secondary', onPress: onClearFilters }}
+    />
+  ) : (
+    <StatusMessage
+      icon={ScrollTextIcon}
+      title="Nothing on record yet"
+      message="Once a finished task is sent, it is kept here with who did it and when."
+    />
+  );
+}
 
 export function LogsScreen() {
+  const now = useNow();
+  const { locations, selectedLocation } = useLocations();
+  const today = getReferenceDate(selectedLocation ? [selectedLocation] : locations, now);
+  const [chosenFilters, setChosenFilters] = useState<LogFilters>({});
+  const filters = {
+    ...chosenFilters,
+    locationId: chosenFilters.locationId ?? selectedLocation?.id,
+  };
+  const query = useListLogsInfiniteQuery(filters, usePolling());
+  useRefetchOnReturn(query);
+  const { exportState, exportLogs } = useLogExport(filters, today);
+
+  const pages = query.currentData?.pages;
+  const entries = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+  const sections = useMemo(() => groupEntriesByDate(entries, today), [entries, today]);
+  const queuedRuns = useRunsMissingFromQuery(query).filter(
+    ({ run, task }) =>
+      (!filters.locationId || task.locationId === filters.locationId) &&
+      (!filters.templateId || task.templateId === filters.templateId) &&
+      !entries.some(entry => entry.id === run.id),
+  );
+
+  const exportButton = (
+    <ActionButton
+      label="Export CSV"
+      size="small"
+      icon={ShareIcon}
+      isLoading={exportState.status === 'downloading'}
+      onPress={exportLogs}
+    />
+  );
+
   return (
-    <TabScreen>
-      <ScrollContent>
-        <TabTitle title="Logs" />
-      </ScrollContent>
+    <TabScreen query={query}>
+      <GroupedList
+        query={query}
+        sections={sections}
+        renderItem={entry => (
+          <LogRow
+            entry={entry}
+            showsLocation={entry.locationId !== selectedLocation?.id}
+            now={now}
+          />
+        )}
+        header={
+          <>
+            <TabTitle title="Logs" action={exportButton} />
+            <LogFilterControls filters={chosenFilters} today={today} onChange={setChosenFilters} />
+            <ExportNotice state={exportState} onRetry={exportLogs} />
+            <QueuedRunsSection queuedRuns={queuedRuns} now={now} />
+          </>
+        }
+        emptyMessage={
+          <NoLogsMessage
+            hasFilters={Object.values(chosenFilters).some(Boolean)}
+            onClearFilters={() => setChosenFilters({})}
+          />
+        }
+      />
     </TabScreen>
   );
 }

@@ -1,0 +1,90 @@
+import {
+  addDays,
+  canManage,
+  COMPLIANCE_FLAGS,
+  DASHBOARD_WINDOW_DAYS,
+  formatDate,
+  getCompliancePercent,
+  getWindowRange,
+  type Dashboard,
+} from '@sidetowel/shared';
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { ChevronRightIcon } from '../../components/icons';
+import { Typography } from '../../components/Typography';
+import { useAppNavigation } from '../../hooks/useNavigation';
+import { useUser } from '../../hooks/useUser';
+import { formatDoneRatio, formatNonzeroCounts, formatPercent } from '../compliance/compliance-text';
+import { useDrillDown } from '../compliance/useDrillDown';
+import type { DashboardCardProps } from './dashboard-card';
+
+function DailyBars({ dailyCounts, today }: Pick<Dashboard, 'dailyCounts' | 'today'>) {
+  return (
+    <View aria-hidden className="h-20 max-w-64 flex-1 flex-row gap-1.5">
+      {dailyCounts.map((counts, index) => {
+        const date = addDays(today, index + 1 - dailyCounts.length);
+        return (
+          <View key={date} className="flex-1 items-center gap-1">
+            <View className="w-full flex-1 justify-end">
+              <View className="absolute inset-0 rounded-md bg-surface opacity-15" />
+              <View
+                className={clsx('rounded-md bg-surface', date !== today && 'opacity-50')}
+                style={{ height: `${getCompliancePercent(counts) ?? 0}%` }}
+              />
+            </View>
+            <Typography variant="micro" color="surface">
+              {formatDate(date, 'weekdayInitial')}
+            </Typography>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ComplianceCard({ dashboard, locationId }: DashboardCardProps) {
+  const navigation = useAppNavigation();
+  const isManager = canManage(useUser());
+  const { counts, compliancePercent, dailyCounts, today } = dashboard;
+  const openTasks = useDrillDown(today);
+  const openWindowTasks = () => openTasks({ locationId, ...getWindowRange(DASHBOARD_WINDOW_DAYS) });
+  const openReport = () => navigation.navigate('Compliance', { locationId });
+
+  return (
+    <View className="w-full rounded-card bg-stripe px-4">
+      <Pressable
+        role="button"
+        onPress={openWindowTasks}
+        className="flex-row items-center justify-between gap-4 pb-3 pt-4 active:opacity-70"
+      >
+        <View className="w-1/2">
+          <Typography variant="label" color="surface">
+            Compliance, last {DASHBOARD_WINDOW_DAYS} days
+          </Typography>
+          <Typography variant="figure" color="surface">
+            {formatPercent(compliancePercent)}
+          </Typography>
+          <Typography variant="caption" color="surface">
+            {formatDoneRatio(counts)}
+          </Typography>
+        </View>
+        <DailyBars dailyCounts={dailyCounts} today={today} />
+      </Pressable>
+      <View className="h-px bg-surface opacity-20" />
+      <Pressable
+        role="button"
+        onPress={isManager ? openReport : openWindowTasks}
+        className="min-h-target flex-row items-center gap-1 py-1.5 active:opacity-70"
+      >
+        <Typography variant="caption" color="surface" className="flex-1 pr-2">
+          {formatNonzeroCounts(counts, ['late', ...COMPLIANCE_FLAGS]) || 'No flagged runs'}
+        </Typography>
+        <Typography variant="label" color="surface">
+          Details
+        </Typography>
+        <Icon icon={ChevronRightIcon} color="surface" size="inline" />
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  completeDashboardLayout,
+  updateProfileSchema,
+  type DashboardCardId,
+  type DashboardLayout,
+} from '@sidetowel/shared';
+import { ActionButton } from '../../components/ActionButton';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { Icon } from '../../components/Icon';
+import { SquareCheckIcon, SquareIcon } from '../../components/icons';
+import { ListRow } from '../../components/lists/ListRow';
+import { moveItem } from '../../components/reorder/reorder-math';
+import { ReorderList } from '../../components/reorder/ReorderList';
+import { Typography } from '../../components/Typography';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useLocations } from '../../hooks/useLocations';
+import { useAppNavigation } from '../../hooks/useNavigation';
+import { useUser } from '../../hooks/useUser';
+import { useSaveProfileMutation } from '../../store/endpoints/profile';
+import { CARD_TITLES } from './dashboard-card';
+
+export function DashboardLayoutScreen() {
+  const navigation = useAppNavigation();
+  const user = useUser();
+  const hasSeveralLocations = useLocations().locations.length > 1;
+  const { showToast } = useFeedback();
+  const [saveProfile] = useSaveProfileMutation();
+
+  function listAvailableCards(savedLayout: DashboardLayout | null): DashboardLayout {
+    const cards = completeDashboardLayout(savedLayout);
+    return cards.filter(card => card.id !== 'locations' || hasSeveralLocations);
+  }
+
+  const form = useApiForm({
+    initialValues: { dashboardLayout: listAvailableCards(user.dashboardLayout) },
+    schema: updateProfileSchema,
+    save: input => saveProfile(input).unwrap(),
+    onSaved() {
+      showToast('Dashboard saved');
+      navigation.goBack();
+    },
+  });
+  const layout = form.values.dashboardLayout;
+  const setLayout = (dashboardLayout: DashboardLayout) => form.setValues({ dashboardLayout });
+  const toggleCard = (id: DashboardCardId) =>
+    setLayout(layout.map(card => (card.id === id ? { id, hidden: !card.hidden } : card)));
+
+  return (
+    <FormScreen
+      title="Customize dashboard"
+      subtitle="Only you see these changes"
+      form={form}
+      submitLabel="Save layout"
+    >
+      <Typography color="steel">
+        Tap a card to hide or show it. Drag it or use the arrows to move it.
+      </Typography>
+      <ReorderList
+        items={layout}
+        getLabel={card => CARD_TITLES[card.id]}
+        onMove={(fromIndex, toIndex) => setLayout(moveItem(layout, fromIndex, toIndex))}
+        renderItem={({ id, hidden }, { dragHandle, moveButtons }) => (
+          <ListRow
+            title={CARD_TITLES[id]}
+            role="checkbox"
+            aria-checked={!hidden}
+            leading={
+              <Icon
+                icon={hidden ? SquareIcon : SquareCheckIcon}
+                color={hidden ? 'steel' : 'stripe'}
+              />
+            }
+            onPress={() => toggleCard(id)}
+            accessory={
+              <>
+                {moveButtons}
+                {dragHandle}
+              </>
+            }
+          />
+        )}
+      />
+      <ActionButton
+        label="Reset to default"
+        variant="text"
+        size="small"
+        onPress={() => setLayout(listAvailableCards(null))}
+      />
+    </FormScreen>
+  );
+}
