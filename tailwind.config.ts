@@ -29,7 +29,8 @@ export default {
   presets: [nativewindPreset],
   theme: {
     colors: {
-      transparent: 'transparent',
+      // Android reads transparent black as no color at all, and then draws text in opaque black.
+      transparent: '#FFFFFF00',
       ...mapTokens(LIGHT_COLORS, (_, name) => `var(--color-${name})`),
     },
     fontFamily: FONTS,

@@ -19,6 +19,7 @@ test('importFile rejects when the temporary file is gone', async () => {
 });
 
 test("a file is appended in the shape that React Native's FormData uploads", async () => {
+  fileSystem.contentsByPath.set('/documents/attachments/a1.jpeg', 'photo');
   const form = { append: jest.fn() };
   await fileStorage.appendToForm(form, 'a1.jpeg', 'image/jpeg');
   expect(form.append).toHaveBeenCalledWith('file', {
@@ -26,6 +27,12 @@ test("a file is appended in the shape that React Native's FormData uploads", asy
     name: 'a1.jpeg',
     type: 'image/jpeg',
   });
+});
+
+test('appendToForm rejects for a missing file', async () => {
+  await expect(fileStorage.appendToForm(new FormData(), 'a1.jpeg', 'image/jpeg')).rejects.toThrow(
+    'No stored file is named a1.jpeg',
+  );
 });
 
 test('deleteFile removes the file', async () => {

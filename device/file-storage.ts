@@ -1,4 +1,4 @@
-import { copyFile, DocumentDirectoryPath, mkdir } from 'react-native-fs';
+import { copyFile, DocumentDirectoryPath, exists, mkdir } from 'react-native-fs';
 import type { FileStorage } from '../services/device';
 import { convertPathToUri, convertUriToPath, deletePath } from './file-system';
 
@@ -16,6 +16,9 @@ export const fileStorage: FileStorage = {
   getUri: async fileName => getFileUri(fileName),
 
   async appendToForm(form, fileName, mime) {
+    // React Native would report a missing file as a network error, which is retried.
+    if (!(await exists(getFilePath(fileName))))
+      throw new Error(`No stored file is named ${fileName}`);
     form.append('file', { uri: getFileUri(fileName), name: fileName, type: mime });
   },
 

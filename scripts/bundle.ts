@@ -37,7 +37,6 @@ function buildJavaScript(platform: string, bundlePath: string): void {
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
   ]);
 }
@@ -53,6 +52,11 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
   ]);
 }
 
+function listSourcePaths(bundlePath: string): string[] {
+  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
+  return sourceMap.sources.map(sourcePath => path.relative(PROJECT_DIRECTORY, sourcePath));
+}
+
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
 for (const platform of ['android', 'ios']) {
@@ -65,8 +69,7 @@ for (const platform of ['android', 'ios']) {
   const bytecodeSize = formatMegabytes(statSync(bytecodePath).size);
   console.log(`${platform}: JavaScript ${formatMegabytes(byteCount)}, bytecode ${bytecodeSize}`);
 
-  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
-  for (const message of findBundleErrors({ byteCount, sourcePaths: sourceMap.sources })) {
+  for (const message of findBundleErrors({ byteCount, sourcePaths: listSourcePaths(bundlePath) })) {
     console.error(`${platform}: ${message}`);
     process.exitCode = 1;
   }
