@@ -40,7 +40,12 @@ export default {
       toPixels(size),
       toPixels(lineHeight),
     ]),
-    extend: { borderRadius: mapTokens(RADII, toPixels), spacing: mapTokens(SIZES, toPixels) },
+    extend: {
+      borderRadius: mapTokens(RADII, toPixels),
+      spacing: mapTokens(SIZES, toPixels),
+      // iOS draws a single-line input's text below its center when a line height is set.
+      fontSize: { input: toPixels(TYPE_SCALE.body.size) },
+    },
   },
   plugins: [
     plugin(({ addBase }) =>
