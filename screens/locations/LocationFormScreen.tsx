@@ -1,65 +1,29 @@
-import { createLocationSchema } from '@sidetowel/shared';
-import { FormScreen } from '../../components/forms/FormScreen';
-import { FormSelectField } from '../../components/forms/FormSelectField';
-import { FormTextField } from '../../components/forms/FormTextField';
-import { GlobeIcon, MapPinIcon, StoreIcon } from '../../components/icons';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useFeedback } from '../../hooks/useFeedback';
+import { SearchIcon } from '../../components/icons';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { ScrollContent } from '../../components/layout/scrolling';
+import { StatusMessage } from '../../components/StatusMessage';
 import { useLocations } from '../../hooks/useLocations';
-import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
-import {
-  useCreateLocationMutation,
-  useUpdateLocationMutation,
-} from '../../store/endpoints/locations';
-import { getDeviceTimeZone, listTimeZoneOptions } from './time-zone-options';
+import { useRouteParams } from '../../hooks/useNavigation';
+import { EditLocationForm } from './EditLocationForm';
+import { NewLocationForm } from './NewLocationForm';
 
 export function LocationFormScreen() {
-  const navigation = useAppNavigation();
-  const { showToast } = useFeedback();
   const params = useRouteParams<'LocationForm'>();
   const { locationsById } = useLocations();
-  const location = params && locationsById.get(params.locationId);
-  const [createLocation] = useCreateLocationMutation();
-  const [updateLocation] = useUpdateLocationMutation();
+  if (!params) return <NewLocationForm />;
 
-  const form = useApiForm({
-    initialValues: location ?? { name: '', city: '', timeZone: getDeviceTimeZone() },
-    schema: createLocationSchema,
-    save: input =>
-      (location ? updateLocation({ id: location.id, ...input }) : createLocation(input)).unwrap(),
-    onSaved() {
-      showToast('Location saved');
-      if (navigation.canGoBack()) navigation.popTo('Tabs', { screen: 'Dashboard' });
-    },
-  });
-
+  const location = locationsById.get(params.locationId);
+  if (location) return <EditLocationForm location={location} />;
   return (
-    <FormScreen
-      title={location ? 'Edit location' : 'Create location'}
-      form={form}
-      submitLabel="Save location"
-    >
-      <FormTextField
-        name="name"
-        label="Name"
-        placeholder="Downtown"
-        icon={StoreIcon}
-        autoCapitalize="words"
-      />
-      <FormTextField
-        name="city"
-        label="City"
-        hint="Used to find vendors nearby"
-        icon={MapPinIcon}
-        autoCapitalize="words"
-      />
-      <FormSelectField
-        name="timeZone"
-        label="Time zone"
-        hint="Tasks are due by this clock"
-        icon={GlobeIcon}
-        options={listTimeZoneOptions(form.initialValues.timeZone)}
-      />
-    </FormScreen>
+    <StackScreen title="Edit location">
+      <ScrollContent>
+        <StatusMessage
+          icon={SearchIcon}
+          tone="neutral"
+          title="Not found"
+          message="This location was deleted, or you no longer have access to it."
+        />
+      </ScrollContent>
+    </StackScreen>
   );
 }

@@ -2,24 +2,40 @@ import { getTimeZoneCity } from '@sidetowel/shared';
 import { rawTimeZones } from '@vvo/tzdb';
 import type { Option } from '../../components/sheets/OptionSheet';
 
-const TIME_ZONE_OPTIONS = rawTimeZones.map(zone => ({
-  value: zone.name,
-  label: `${zone.alternativeName} – ${getTimeZoneCity(zone.name)}`,
-  description: `${zone.countryName} · ${zone.mainCities.join(', ')}`,
-  keywords: [zone.abbreviation, ...zone.group.map(getTimeZoneCity)].join(' '),
-}));
+function findTimeZone(nameOrAlias: string) {
+  return rawTimeZones.find(zone => zone.group.includes(nameOrAlias));
+}
 
 /** The phone's zone under its canonical name, since a phone may report an alias. */
 export function getDeviceTimeZone(): string {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return rawTimeZones.find(zone => zone.group.includes(timeZone))?.name ?? timeZone;
+  return findTimeZone(timeZone)?.name ?? timeZone;
 }
 
-/** Every zone, with `firstTimeZone` at the top even if the list does not hold it. */
-export function listTimeZoneOptions(firstTimeZone: string): Option<string>[] {
-  const firstOption = TIME_ZONE_OPTIONS.find(option => option.value === firstTimeZone);
+/** "America/New_York" becomes "Eastern Time". */
+export function getTimeZoneLabel(timeZone: string): string {
+  return findTimeZone(timeZone)?.alternativeName ?? getTimeZoneCity(timeZone);
+}
+
+/** `selectedTimeZone`, then the zones in the country of `deviceTimeZone`, then all the others. */
+export function listTimeZoneOptions(
+  selectedTimeZone: string,
+  deviceTimeZone: string,
+): Option<string>[] {
+  const countryCode = findTimeZone(deviceTimeZone)?.countryCode;
+  const options = [
+    ...rawTimeZones.filter(zone => zone.countryCode === countryCode),
+    ...rawTimeZones.filter(zone => zone.countryCode !== countryCode),
+  ].map(zone => ({
+    value: zone.name,
+    label: `${zone.alternativeName} – ${getTimeZoneCity(zone.name)}`,
+    description: `${zone.countryName} · ${zone.mainCities.join(', ')}`,
+    keywords: [zone.abbreviation, ...zone.group.map(getTimeZoneCity)].join(' '),
+  }));
+  const selectedOption = options.find(option => option.value === selectedTimeZone);
   return [
-    firstOption ?? { value: firstTimeZone, label: getTimeZoneCity(firstTimeZone) },
-    ...TIME_ZONE_OPTIONS.filter(option => option !== firstOption),
+    // The server also accepts aliases and UTC, which are not in the list.
+    selectedOption ?? { value: selectedTimeZone, label: getTimeZoneCity(selectedTimeZone) },
+    ...options.filter(option => option !== selectedOption),
   ];
 }

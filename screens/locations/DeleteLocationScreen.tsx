@@ -1,0 +1,97 @@
+import type { LocationDeletionPreview } from '@sidetowel/shared';
+import pluralize from 'pluralize';
+import { ConfirmNameScreen } from '../../components/forms/ConfirmNameScreen';
+import { PaperclipIcon, RefrigeratorIcon, ScrollTextIcon } from '../../components/icons';
+import { ScrollContent } from '../../components/layout/scrolling';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { joinDetails } from '../../components/lists/ListRow';
+import { Notice } from '../../components/Notice';
+import { QueryFallback } from '../../components/QueryFallback';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
+import {
+  useDeleteLocationMutation,
+  usePreviewLocationDeletionQuery,
+} from '../../store/endpoints/locations';
+
+const TITLE = 'Delete location';
+
+function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${pluralize(noun, count)}`;
+}
+
+function listConsequences(preview: LocationDeletionPreview) {
+  return [
+    {
+      icon: ScrollTextIcon,
+      title: 'Tasks and logs',
+      subtitle: joinDetails(
+        formatCount(preview.taskCount, 'task'),
+        formatCount(preview.runCount, 'log entry'),
+      ),
+    },
+    {
+      icon: RefrigeratorIcon,
+      title: 'Equipment and services',
+      subtitle: joinDetails(
+        formatCount(preview.equipmentCount, 'unit'),
+        formatCount(preview.serviceCount, 'service'),
+      ),
+    },
+    {
+      icon: PaperclipIcon,
+      title: 'Documents, photos and files',
+      subtitle: joinDetails(
+        formatCount(preview.documentCount, 'document'),
+        formatCount(preview.fileCount, 'file'),
+      ),
+    },
+  ];
+}
+
+function OrphanedRecordsNotice({ preview }: { preview: LocationDeletionPreview }) {
+  const { orphanedMemberCount, orphanedTemplateCount } = preview;
+  const subjects = [
+    orphanedMemberCount > 0 && formatCount(orphanedMemberCount, 'team member'),
+    orphanedTemplateCount > 0 && formatCount(orphanedTemplateCount, 'template'),
+  ].filter(Boolean);
+  if (subjects.length === 0) return null;
+  return (
+    <Notice
+      message={`${subjects.join(' and ')} will stay, with no location until you choose another.`}
+    />
+  );
+}
+
+export function DeleteLocationScreen() {
+  const navigation = useAppNavigation();
+  const { showToast } = useFeedback();
+  const { locationId, name } = useRouteParams<'DeleteLocation'>();
+  const query = usePreviewLocationDeletionQuery(locationId);
+  const [deleteLocation] = useDeleteLocationMutation();
+
+  // After a failed refresh, cached counts could understate what is deleted.
+  if (!query.currentData || query.isError) {
+    return (
+      <StackScreen title={TITLE} subtitle={name}>
+        <ScrollContent>
+          <QueryFallback query={query} />
+        </ScrollContent>
+      </StackScreen>
+    );
+  }
+  return (
+    <ConfirmNameScreen
+      title={TITLE}
+      name={name}
+      consequences={listConsequences(query.currentData)}
+      onConfirm={input => deleteLocation({ id: locationId, ...input }).unwrap()}
+      onDeleted={() => {
+        showToast('Location deleted');
+        navigation.popTo('Locations');
+      }}
+    >
+      <OrphanedRecordsNotice preview={query.currentData} />
+    </ConfirmNameScreen>
+  );
+}
