@@ -1,4 +1,5 @@
-import { useRef, type ReactNode } from 'react';
+import { clsx } from 'clsx';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../components/Icon';
@@ -14,18 +15,27 @@ export function SwipeAction({
   children: ReactNode;
 }) {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   if (!action) return children;
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         action.onPress();
       }}
       renderRightActions={() => (
-        <View aria-hidden className="w-32 items-center justify-center gap-1 bg-stripe">
+        <View
+          aria-hidden
+          className={clsx(
+            'w-32 items-center justify-center gap-1 bg-stripe',
+            !isSwiping && 'opacity-0',
+          )}
+        >
           <Icon icon={action.icon} color="surface" />
           <Typography variant="label" color="surface">
             {action.label}
@@ -33,7 +43,8 @@ export function SwipeAction({
         </View>
       )}
     >
-      <View className="bg-surface">{children}</View>
+      {/* Releasing a swipe must not also press the row. */}
+      <View className={clsx('bg-surface', isSwiping && 'pointer-events-none')}>{children}</View>
     </Swipeable>
   );
 }

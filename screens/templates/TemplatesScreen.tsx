@@ -2,6 +2,7 @@ import {
   CATEGORIES,
   CATEGORY_LABELS,
   matchesSearch,
+  MINUTE_MS,
   type Category,
   type Template,
 } from '@sidetowel/shared';
@@ -18,6 +19,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useNow } from '../../hooks/useNow';
+import { usePolling } from '../../hooks/usePolling';
 import { useListTemplatesQuery } from '../../store/endpoints/templates';
 import { TemplateRow } from './TemplateRow';
 
@@ -50,7 +52,7 @@ export function TemplatesScreen() {
   const { navigate } = useAppNavigation();
   const now = useNow();
   const locationId = useLocations().selectedLocation?.id;
-  const query = useListTemplatesQuery();
+  const query = useListTemplatesQuery(undefined, usePolling(MINUTE_MS));
   const [filters, setFilters] = useState(NO_FILTERS);
 
   const templates = useMemo(

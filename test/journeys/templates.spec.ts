@@ -54,7 +54,7 @@ test('starters added in the afternoon make no overdue task', async ({ app, serve
   await app.expectAccessible();
   await app.press('Add 5 templates');
 
-  await expect(app.getRow('Closing checklist').first()).toBeVisible();
+  await expect(app.getRow('Due 11:00 PM').first()).toBeVisible();
   expect(await listAll(owner, '/tasks', { to: '2027-03-01' })).toMatchObject([
     { title: 'Hot and cold line check', status: 'pending' },
     { title: 'Closing checklist', status: 'pending' },

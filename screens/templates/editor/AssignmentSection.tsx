@@ -5,7 +5,6 @@ import {
   type Equipment,
   type Location,
 } from '@sidetowel/shared';
-import { useFormikContext } from 'formik';
 import { RefrigeratorIcon, UserIcon, UsersIcon } from '../../../components/icons';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -18,10 +17,8 @@ import { LocationsRow } from '../fields/LocationsRow';
 import { MultiSelectRow, SelectRow } from '../fields/SelectRow';
 import { filterByIds } from '../template-locations';
 import { summarizeLocations, summarizeNames } from '../template-text';
-import type { TemplateValues } from './template-form';
 
 interface AssignmentSectionProps {
-  /** Every piece that the user can choose. */
   equipment: Equipment[];
   /** The locations that get tasks with the form's current values. */
   taskLocations: Location[];
@@ -44,14 +41,14 @@ function EquipmentRow({ equipment, taskLocations }: AssignmentSectionProps) {
       icon={RefrigeratorIcon}
       valueText={summarizeNames(names, 'piece') || emptyText}
       hint={
-        names.length > 0
+        names.length > 0 && taskLocations.length > 0
           ? `One task per piece, at ${summarizeLocations(taskLocations)}`
           : 'Each piece gets its own tasks'
       }
-      options={equipment.map(({ id, name, locationId }) => ({
+      options={equipment.map(({ id, name, locationId, retired }) => ({
         value: id,
         label: name,
-        description: locationsById.get(locationId)?.name,
+        description: retired ? 'Retired' : locationsById.get(locationId)?.name,
       }))}
     />
   );
@@ -97,14 +94,18 @@ function AssigneeRow({ taskLocations }: Pick<AssignmentSectionProps, 'taskLocati
 }
 
 export function AssignmentSection({ equipment, taskLocations }: AssignmentSectionProps) {
-  const hasLinkedEquipment = useFormikContext<TemplateValues>().values.equipmentIds.length > 0;
+  const equipmentIds = useFormField<string[]>('equipmentIds').value;
+  const hasLinkedEquipment = equipmentIds.length > 0;
+  const selectableEquipment = equipment.filter(
+    ({ id, retired }) => !retired || equipmentIds.includes(id),
+  );
   return (
     <>
       <SectionTitle title="Where and who" />
       <RowGroup>
         {!hasLinkedEquipment && <LocationsRow />}
-        {(hasLinkedEquipment || equipment.length > 0) && (
-          <EquipmentRow equipment={equipment} taskLocations={taskLocations} />
+        {(hasLinkedEquipment || selectableEquipment.length > 0) && (
+          <EquipmentRow equipment={selectableEquipment} taskLocations={taskLocations} />
         )}
         <AssigneeRow taskLocations={taskLocations} />
       </RowGroup>

@@ -2,7 +2,6 @@ import { ITEM_TYPES, type ItemType } from '@sidetowel/shared';
 import { View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { Chip } from '../../../components/Chip';
-import { ITEM_TYPE_ICONS } from '../../../components/domain-icons';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
@@ -61,11 +60,10 @@ export function ItemFields({ focusesLabel }: { focusesLabel: boolean }) {
       />
       <View role="radiogroup" aria-label="Type" className="flex-row flex-wrap gap-2">
         {ITEM_TYPES.map(type => (
-          <View key={type} className="min-w-32 grow basis-2/5">
+          <View key={type} className="grow basis-2/5">
             <Chip
               role="radio"
               label={ITEM_TYPE_LABELS[type]}
-              icon={ITEM_TYPE_ICONS[type]}
               isSelected={type === typeField.value}
               onPress={() => typeField.setValue(type)}
             />

@@ -5,7 +5,7 @@ import {
   type TemplateItem,
 } from '@sidetowel/shared';
 import { FormikProvider, useFormik } from 'formik';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ActionButton } from '../../../components/ActionButton';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { TrashIcon } from '../../../components/icons';
@@ -28,7 +28,7 @@ export function ItemSheet({ item, items, onChange, onRemove, onClose }: ItemShee
   const { device } = useServices();
   const { tempUnit } = useUser();
   const addsAnotherRef = useRef(false);
-  const isNew = !items.includes(item);
+  const [isNew] = useState(!items.includes(item));
   const itemCount = isNew ? items.length + 1 : items.length;
 
   const form = useFormik({

@@ -55,7 +55,7 @@ function StoredTemplateEditor({
 
   const today = getEarliestToday(filterByIds(locations, template.locationIds), now);
   if (isDuplicate) {
-    const equipmentIds = equipment?.map(piece => piece.id) ?? [];
+    const equipmentIds = equipment?.filter(piece => !piece.retired).map(piece => piece.id) ?? [];
     return (
       <TemplateForm
         initialValues={toDuplicateValues(template, today, user, equipmentIds)}

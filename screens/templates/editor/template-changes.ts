@@ -1,3 +1,4 @@
+import { isPlainObject } from '@reduxjs/toolkit';
 import type { TemplateFields } from './template-form';
 
 type FieldName = keyof TemplateFields;
@@ -16,12 +17,19 @@ const FIELD_LABELS: Record<FieldName, string> = {
   defaultRole: 'assignee',
 };
 
+/** JSON with sorted keys, because the server returns an item's keys in another order. */
+function serializeValue(value: unknown): string {
+  return JSON.stringify(value, (_key, nestedValue: unknown) =>
+    isPlainObject(nestedValue) ? Object.entries(nestedValue).sort() : nestedValue,
+  );
+}
+
 export function pickChangedFields(
   base: TemplateFields,
   edited: TemplateFields,
 ): Partial<TemplateFields> {
   const changedEntries = Object.entries(edited).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(base[name as FieldName]),
+    ([name, value]) => serializeValue(value) !== serializeValue(base[name as FieldName]),
   );
   const changes: Partial<TemplateFields> = Object.fromEntries(changedEntries);
   // The editor shows the person and the role as one choice, so they are saved together.

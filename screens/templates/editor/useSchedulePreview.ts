@@ -17,7 +17,9 @@ export function useSchedulePreview(
   return useMemo(() => {
     const targetIds =
       equipmentIds.length > 0
-        ? filterByIds(equipment ?? [], equipmentIds).map(piece => piece.locationId)
+        ? filterByIds(equipment ?? [], equipmentIds)
+            .filter(piece => !piece.retired)
+            .map(piece => piece.locationId)
         : locationIds;
     const targets = targetIds
       .flatMap(id => locationsById.get(id) ?? [])

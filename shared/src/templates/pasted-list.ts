@@ -13,7 +13,7 @@ const MARKER_PATTERNS = [
   // "1.", "1.2.", "1)", "(1)" and "1.-", but not "1.5 oz".
   /^\(?\d{1,3}(\.\d{1,2})*(\.?\)|\.(?!\d))-?/,
   // "1 - Sweep" and "1: Sweep", but not "33 - 41 °F" or "10:00".
-  /^\d{1,3}\s*[-–—:]\s+(?=[^\d\s])/,
+  /^\d{1,3}(:\s|\s*[-–—]\s+(?=[^\d\s]))/,
   // "#1", a spreadsheet's number column, and Word's second-level "o".
   /^(#\d{1,3}[.:]?\s|\d{1,3}(\.\d{1,2})*\t|o\t)/,
   // "a)", "(A)", "a. sweep" and "A. Sweep", but not "E. coli".

@@ -81,13 +81,15 @@ function previewLocation(
     return { location, today, dates, isLate: dates[0] === today && hasPassed(schedule, today) };
   }
 
-  // An edit keeps an upcoming task whose new time, or new day of the month, has already passed.
+  // An edit never moves a task that is already due. It keeps an upcoming task whose new time, or
+  // new day of the month, has passed.
   const dates = windowDates.filter(date => {
-    const wasUpcoming = isScheduledOn(previous, location, date) && !hasPassed(previous, date);
-    if (isScheduledOn(schedule, location, date)) return wasUpcoming || !hasPassed(schedule, date);
+    const wasScheduled = isScheduledOn(previous, location, date);
+    if (wasScheduled && hasPassed(previous, date)) return false;
+    if (isScheduledOn(schedule, location, date)) return wasScheduled || !hasPassed(schedule, date);
     if (recurrence.type !== 'monthly' || previous.recurrence.type !== 'monthly') return false;
     const movedDate = getMonthlyDate(date, recurrence.monthDay);
-    return wasUpcoming && date >= recurrence.startDate && hasPassed(schedule, movedDate);
+    return wasScheduled && date >= recurrence.startDate && hasPassed(schedule, movedDate);
   });
   return { location, today, dates, isLate: false };
 }

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+
+export function buildStoredLocation(overrides = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Downtown',
+    timeZone: 'America/New_York',
+    closedWeekdays: [],
+    closedDates: [],
+    archived: false,
+    ...overrides,
+  };
+}
+
+export function buildStoredItem(overrides = {}) {
+  return {
+    id: randomUUID(),
+    label: 'Walk-in cooler',
+    type: 'temp',
+    minTemp: null,
+    maxTemp: 41,
+    required: true,
+    ...overrides,
+  };
+}
+
+/** A template as the API returns it. */
+export function buildStoredTemplate(overrides = {}) {
+  return {
+    id: randomUUID(),
+    version: 1,
+    title: 'Walk-in cooler temp',
+    category: 'food_safety',
+    instructions: '',
+    items: [buildStoredItem()],
+    recurrence: { type: 'daily', startDate: '2027-02-01' },
+    dueTime: '10:00',
+    opensHoursBefore: null,
+    locationIds: [randomUUID()],
+    equipmentIds: [],
+    defaultAssigneeId: null,
+    defaultRole: null,
+    archived: false,
+    ...overrides,
+  };
+}
