@@ -63,15 +63,15 @@ function DocumentForm({ document }: { document: RenewableDocument | undefined })
       kind: document?.kind ?? params.kind ?? 'food_handler',
       name: hasCustomName ? document.name : '',
       holderId: document?.holderId ?? null,
-      holderName: document?.holderName ?? '',
+      holderName: document?.holderId ? '' : (document?.holderName ?? ''),
       expiresAt: document?.expiresAt ?? null,
       remindDaysBefore: document?.remindDaysBefore ?? DEFAULT_REMIND_DAYS_BEFORE,
       files: document?.attachments ?? [],
     },
     schema: createDocumentSchema,
     toInput: values => (values.kind === 'license' ? { ...values, holderId: null } : values),
-    save: input =>
-      (document ? updateDocument({ id: document.id, ...input }) : createDocument(input)).unwrap(),
+    save: (input, changes) =>
+      (document ? updateDocument({ id: document.id, ...changes }) : createDocument(input)).unwrap(),
     successMessage: 'Document saved',
   });
   const { kind, locationId, expiresAt } = form.values;
@@ -112,7 +112,7 @@ function DocumentForm({ document }: { document: RenewableDocument | undefined })
       <FormSelectField
         name="remindDaysBefore"
         label="Expiry warning"
-        hint="From then on it shows as Expiring"
+        hint="A reminder goes out, and it shows as Expiring"
         icon={BellIcon}
         options={listLeadOptions(form.initialValues.remindDaysBefore)}
       />

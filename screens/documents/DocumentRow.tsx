@@ -8,6 +8,7 @@ import {
 import { Badge } from '../../components/Badge';
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
 import { useAppNavigation } from '../../hooks/useNavigation';
+import { RowCaption } from '../facility/RowCaption';
 import {
   describeRemainingTime,
   DOCUMENT_KIND_ICONS,
@@ -32,11 +33,13 @@ export function DocumentRow({ document, today, locationName }: DocumentRowProps)
     <ListRow
       title={document.name}
       titleLineCount={2}
-      subtitle={joinDetails(locationName, document.holderName, expiryText)}
+      subtitle={joinDetails(document.holderName, expiryText)}
       icon={DOCUMENT_KIND_ICONS[document.kind]}
       tone={tone}
       trailing={<Badge label={DOCUMENT_STATUS_LABELS[status]} tone={tone} />}
       onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
-    />
+    >
+      <RowCaption text={locationName} />
+    </ListRow>
   );
 }

@@ -1,6 +1,9 @@
 import { canManage, formatDate } from '@sidetowel/shared';
 import { ActionButton } from '../../components/ActionButton';
+import { Badge } from '../../components/Badge';
 import { ArchiveIcon, ArchiveRestoreIcon, PlusIcon } from '../../components/icons';
+import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
 import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -13,7 +16,6 @@ import {
 import { DeleteRecordButton } from '../facility/DeleteRecordButton';
 import { FilesSection, NotesSection } from '../facility/record-sections';
 import { RecordDetailScreen, RecordFallbackScreen } from '../facility/RecordDetailScreen';
-import { SummaryCard } from '../facility/SummaryCard';
 import { useConfirmedAction } from '../facility/useConfirmedAction';
 import { getEquipmentIcon } from './equipment-types';
 import { MaintenancePlan } from './MaintenancePlan';
@@ -98,16 +100,17 @@ export function EquipmentDetailScreen() {
         </>
       }
     >
-      <SummaryCard
-        icon={getEquipmentIcon(type)}
-        tone={retired ? 'neutral' : 'brand'}
-        label="Type"
-        statusLabel={retired ? 'Retired' : 'In service'}
-        value={type}
-        caption={
-          installDate ? `Installed ${formatDate(installDate, 'withYear')}` : 'No install date'
-        }
-      />
+      <RowGroup>
+        <ListRow
+          icon={getEquipmentIcon(type)}
+          tone={retired ? 'neutral' : 'brand'}
+          title={type}
+          subtitle={installDate ? `Installed ${formatDate(installDate, 'withYear')}` : undefined}
+          trailing={
+            <Badge label={retired ? 'Retired' : 'In service'} tone={retired ? 'neutral' : 'safe'} />
+          }
+        />
+      </RowGroup>
       {!retired && <MaintenancePlan equipment={equipment} />}
       <MaintenanceTasks equipment={equipment} />
       <NotesSection notes={equipment.notes} />

@@ -31,9 +31,9 @@ function EquipmentForm({ equipment }: { equipment: Equipment | undefined }) {
       files: equipment?.attachments ?? [],
     },
     schema: createEquipmentSchema,
-    save: input =>
+    save: (input, changes) =>
       (equipment
-        ? updateEquipment({ id: equipment.id, ...input })
+        ? updateEquipment({ id: equipment.id, ...changes })
         : createEquipment(input)
       ).unwrap(),
     successMessage: 'Equipment saved',

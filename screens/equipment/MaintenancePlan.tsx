@@ -1,8 +1,9 @@
 import {
   canManage,
   findNextDate,
+  formatDate,
   formatRecurrence,
-  formatRelativeDate,
+  getWindowEndDate,
   type Equipment,
   type Template,
 } from '@sidetowel/shared';
@@ -33,7 +34,9 @@ export function MaintenancePlan({ equipment }: { equipment: Equipment }) {
   function describeNextDate(template: Template): string {
     const today = getToday(equipment.locationId);
     const nextDate = location && findNextDate(template, location, today);
-    return nextDate ? `Due ${formatRelativeDate(nextDate, today)}` : '';
+    return nextDate && nextDate > getWindowEndDate(today)
+      ? `Next ${formatDate(nextDate, 'withYear')}`
+      : '';
   }
 
   return (

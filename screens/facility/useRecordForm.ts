@@ -17,14 +17,23 @@ interface RecordFormOptions<Values, Input, Result> {
   initialValues: Values;
   schema: z.ZodType<Input>;
   toInput?(values: Values): object;
-  save(input: Input): Promise<Result>;
+  /** An edit sends only `changes`, so that stale values cannot overwrite a newer edit. */
+  save(input: Input, changes: Partial<Input>): Promise<Result>;
   successMessage: string;
   /** Leaves the screen after the save. The default goes back. */
   closeForm?(result: Result): void;
 }
 
+function getChangedFields<Input extends object>(previous: Input, next: Input): Partial<Input> {
+  const changes: Partial<Input> = {};
+  for (const name in next) {
+    if (JSON.stringify(next[name]) !== JSON.stringify(previous[name])) changes[name] = next[name];
+  }
+  return changes;
+}
+
 /** A form that uploads its new `files`, then saves the record with their `attachmentIds`. */
-export function useRecordForm<Values extends ValuesWithFiles, Input, Result>({
+export function useRecordForm<Values extends ValuesWithFiles, Input extends object, Result>({
   initialValues,
   schema,
   toInput = values => values,
@@ -36,20 +45,19 @@ export function useRecordForm<Values extends ValuesWithFiles, Input, Result>({
   const { showToast } = useFeedback();
   const { uploadNewFiles, uploadProgress } = useFileUploads();
 
-  // An unchanged list is not sent: it would delete files that someone else has added since.
-  function getAttachmentIds({ files }: Values): string[] | undefined {
-    const ids = files.map(file => file.id);
-    const initialIds = form.initialValues.files.map(file => file.id);
-    return ids.join() === initialIds.join() ? undefined : ids;
-  }
+  const toInputWithFiles = (values: Values) => ({
+    ...toInput(values),
+    attachmentIds: values.files.map(file => file.id),
+  });
 
   const form: ApiForm<Values> = useApiForm({
     initialValues,
     schema,
-    toInput: values => ({ ...toInput(values), attachmentIds: getAttachmentIds(values) }),
+    toInput: toInputWithFiles,
     async save(input) {
       await uploadNewFiles(form.values.files);
-      return save(input);
+      const initialInput = schema.safeParse(toInputWithFiles(form.initialValues)).data;
+      return save(input, initialInput ? getChangedFields(initialInput, input) : input);
     },
     onSaved(result) {
       showToast(successMessage);

@@ -89,6 +89,7 @@ export function ServiceDetailScreen() {
           <ListRow
             icon={StoreIcon}
             title={vendor.name}
+            titleLineCount={2}
             subtitle={formatPhone(vendor.phone)}
             accessory={<CallButton vendor={vendor} size="small" />}
             onPress={() => navigation.navigate('VendorDetail', { vendorId: vendor.id })}

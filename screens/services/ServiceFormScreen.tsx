@@ -48,8 +48,8 @@ function ServiceForm({ service }: { service: Service | undefined }) {
       intervalDays: Number(getIntervalText(values)),
       nextDueAt: values.lastDoneAt ? null : values.nextDueAt,
     }),
-    save: input =>
-      (service ? updateService({ id: service.id, ...input }) : createService(input)).unwrap(),
+    save: (input, changes) =>
+      (service ? updateService({ id: service.id, ...changes }) : createService(input)).unwrap(),
     successMessage: 'Service saved',
   });
 

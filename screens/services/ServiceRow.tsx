@@ -5,11 +5,14 @@ import {
   type CalendarDate,
   type Service,
 } from '@sidetowel/shared';
+import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { PaperclipIcon } from '../../components/icons';
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
-import { Typography } from '../../components/Typography';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { TONES } from '../../theme/tones';
+import { RowCaption } from '../facility/RowCaption';
 import { getServiceCategoryIcon } from '../facility/service-category';
 import { describeDueDate, SERVICE_STATUS_TONES } from './service-display';
 
@@ -28,23 +31,25 @@ export function ServiceRow({ service, today, locationName }: ServiceRowProps) {
     <ListRow
       title={service.category}
       titleLineCount={2}
-      subtitle={joinDetails(locationName, service.vendor?.name)}
+      subtitle={
+        status === 'scheduled'
+          ? `Due ${formatDate(nextDueAt, 'withYear')}`
+          : describeDueDate(nextDueAt, today)
+      }
+      subtitleColor={TONES[tone].color}
       icon={getServiceCategoryIcon(service.category)}
       tone={tone}
       trailing={<Badge label={SERVICE_STATUS_LABELS[status]} tone={tone} />}
       onPress={() => navigation.navigate('ServiceDetail', { serviceId: service.id })}
     >
-      <Typography variant="caption" color="steel">
-        {joinDetails(
-          lastDoneAt ? `Last ${formatDate(lastDoneAt, 'withYear')}` : 'No visit yet',
-          service.fileUrl && 'On file',
+      <RowCaption text={lastDoneAt ? `Last ${formatDate(lastDoneAt, 'withYear')}` : 'No visit yet'}>
+        {service.fileUrl !== null && (
+          <View role="img" aria-label="Has a file">
+            <Icon icon={PaperclipIcon} color="steel" size="small" />
+          </View>
         )}
-      </Typography>
-      <Typography variant="label" color={TONES[tone].color}>
-        {status === 'scheduled'
-          ? `Next ${formatDate(nextDueAt, 'withYear')}`
-          : describeDueDate(nextDueAt, today)}
-      </Typography>
+      </RowCaption>
+      <RowCaption text={joinDetails(locationName, service.vendor?.name)} />
     </ListRow>
   );
 }

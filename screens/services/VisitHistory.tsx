@@ -4,11 +4,12 @@ import { ActionButton } from '../../components/ActionButton';
 import { FileRow } from '../../components/files/FileRow';
 import { IconButton } from '../../components/IconButton';
 import { CheckIcon, TrashIcon } from '../../components/icons';
-import { joinDetails, ListRow } from '../../components/lists/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { Notice } from '../../components/Notice';
 import { useUser } from '../../hooks/useUser';
 import { useDeleteServiceVisitMutation } from '../../store/endpoints/services';
+import { RowCaption } from '../facility/RowCaption';
 import { useConfirmedAction } from '../facility/useConfirmedAction';
 
 const COLLAPSED_VISIT_COUNT = 5;
@@ -34,7 +35,7 @@ function VisitCard({ visit }: { visit: ServiceVisit }) {
         icon={CheckIcon}
         tone="safe"
         title={dateText}
-        subtitle={joinDetails(visit.vendorName, `Recorded by ${visit.recordedByName}`)}
+        subtitle={`Recorded by ${visit.recordedByName}`}
         accessory={
           canRemove && (
             <IconButton
@@ -45,7 +46,9 @@ function VisitCard({ visit }: { visit: ServiceVisit }) {
             />
           )
         }
-      />
+      >
+        <RowCaption text={visit.vendorName} />
+      </ListRow>
       {visit.attachments.map(file => (
         <FileRow key={file.id} file={file} />
       ))}

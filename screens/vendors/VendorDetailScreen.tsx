@@ -38,10 +38,10 @@ export function VendorDetailScreen() {
       <SummaryCard
         icon={getServiceCategoryIcon(vendor.category)}
         tone="brand"
-        label={vendor.category}
+        label="Phone"
         statusLabel={isOwnVendor ? 'Your vendor' : 'Directory'}
         value={formatPhone(vendor.phone)}
-        caption={`Serves ${vendor.city}`}
+        caption={`${vendor.category} in ${vendor.city}`}
       />
       {!isOwnVendor && (
         <Notice message="This entry comes from the shared directory, so it cannot be edited here." />

@@ -46,8 +46,8 @@ function VendorForm({ vendor }: { vendor: Vendor | undefined }) {
       files: vendor?.attachments ?? [],
     },
     schema: createVendorSchema,
-    save: input =>
-      (vendor ? updateVendor({ id: vendor.id, ...input }) : createVendor(input)).unwrap(),
+    save: (input, changes) =>
+      (vendor ? updateVendor({ id: vendor.id, ...changes }) : createVendor(input)).unwrap(),
     successMessage: 'Vendor saved',
     closeForm: isForService ? returnToService : undefined,
   });
@@ -68,7 +68,7 @@ function VendorForm({ vendor }: { vendor: Vendor | undefined }) {
       <FormTextField
         name="phone"
         label="Phone"
-        hint="Outside the US and Canada, start with + and the country code"
+        hint="Outside the US and Canada, add the country code"
         icon={PhoneIcon}
         inputMode="tel"
       />

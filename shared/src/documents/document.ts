@@ -67,7 +67,10 @@ const documentFieldsSchema = z.object({
   attachmentIds: attachmentIdListSchema.optional(),
 });
 
-export const createDocumentSchema = documentFieldsSchema.extend({ locationId: locationIdSchema });
+export const createDocumentSchema = z.object({
+  locationId: locationIdSchema,
+  ...documentFieldsSchema.shape,
+});
 export type CreateDocumentInput = z.output<typeof createDocumentSchema>;
 
 export const updateDocumentSchema = documentFieldsSchema.partial();

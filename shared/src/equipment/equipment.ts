@@ -35,7 +35,10 @@ const equipmentFieldsSchema = z.object({
   attachmentIds: attachmentIdListSchema.optional(),
 });
 
-export const createEquipmentSchema = equipmentFieldsSchema.extend({ locationId: locationIdSchema });
+export const createEquipmentSchema = z.object({
+  locationId: locationIdSchema,
+  ...equipmentFieldsSchema.shape,
+});
 export type CreateEquipmentInput = z.output<typeof createEquipmentSchema>;
 
 export const updateEquipmentSchema = equipmentFieldsSchema

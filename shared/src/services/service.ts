@@ -57,8 +57,9 @@ const serviceFieldsSchema = z.object({
   attachmentIds: attachmentIdListSchema.optional(),
 });
 
-export const createServiceSchema = serviceFieldsSchema.extend({
+export const createServiceSchema = z.object({
   locationId: locationIdSchema,
+  ...serviceFieldsSchema.shape,
   /** Recorded as the first visit. */
   lastDoneAt: calendarDateSchema.nullish(),
 });

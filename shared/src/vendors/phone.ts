@@ -20,9 +20,9 @@ export function parsePhone(text: string): string | null {
 export function formatPhone(e164Number: string): string {
   const phone = parsePhoneNumberFromString(e164Number);
   if (!phone) return e164Number;
-  return phone.countryCallingCode === DEFAULT_CALLING_CODE
-    ? phone.formatNational()
-    : phone.formatInternational();
+  // An unknown area code keeps its "+1", without which parsePhone would refuse the result.
+  const isNational = phone.countryCallingCode === DEFAULT_CALLING_CODE && phone.isValid();
+  return isNational ? phone.formatNational() : phone.formatInternational();
 }
 
 function getPhoneErrorMessage(text: string): string {
