@@ -1,11 +1,10 @@
+import { systemClock } from '@sidetowel/server/common/clock';
 import { readSettings } from '@sidetowel/server/config/settings';
-import { createServer } from '@sidetowel/server/create-server';
 import { SmtpMailer } from '@sidetowel/server/messaging/smtp-mailer';
 import type { CaughtMessage } from '../caught-message';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins';
 import { seedDemoIfEmpty } from '../demo/seed-demo';
 import { API_PORT, API_URL, DATABASE_URL, PREVIEW_URL } from '../dev-settings';
-import { AdjustableClock } from './adjustable-clock';
 import { startMailCatcher } from './mail-catcher';
 import { startDevServer } from './start-dev-server';
 
@@ -21,14 +20,17 @@ async function startServer(): Promise<void> {
     FILES_DIR: '.data/files',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
   });
-  const options = { settings, clock: new AdjustableClock(), mailer: new SmtpMailer(settings) };
+  await seedDemoIfEmpty(settings);
 
-  // Seeding moves the clock, so it uses an instance whose jobs do not run.
-  const seedingApp = await createServer({ ...options, runsScheduledJobs: false });
-  await seedDemoIfEmpty(await seedingApp.init(), options.clock);
-  await seedingApp.close();
-
-  await startDevServer({ ...options, appLinkPrefix: `${PREVIEW_URL}/?link=` }, messages);
+  await startDevServer(
+    {
+      settings,
+      clock: systemClock,
+      mailer: new SmtpMailer(settings),
+      appLinkPrefix: `${PREVIEW_URL}/?link=`,
+    },
+    messages,
+  );
   console.log(`
 Sidetowel is running. Press Ctrl-C to stop.
 
