@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
+import { InputScrollView } from '../../../components/layout/InputScrollView';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Typography } from '../../../components/Typography';
 
@@ -25,9 +26,9 @@ export function DraftSheet({ title, hasChanges, onClose, footer, children }: Dra
 
   return (
     <Sheet title={title} isOpen onClose={requestClose}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <InputScrollView>
         <View className="gap-3">{children}</View>
-      </ScrollView>
+      </InputScrollView>
       {isConfirming ? (
         <>
           <Typography role="alert" variant="bodyStrong" className="text-center">

@@ -89,7 +89,8 @@ function previewLocation(
     if (isScheduledOn(schedule, location, date)) return wasScheduled || !hasPassed(schedule, date);
     if (recurrence.type !== 'monthly' || previous.recurrence.type !== 'monthly') return false;
     const movedDate = getMonthlyDate(date, recurrence.monthDay);
-    return wasScheduled && date >= recurrence.startDate && hasPassed(schedule, movedDate);
+    const wouldSkipMonth = movedDate < recurrence.startDate || hasPassed(schedule, movedDate);
+    return wasScheduled && date >= recurrence.startDate && wouldSkipMonth;
   });
   return { location, today, dates, isLate: false };
 }
