@@ -1,5 +1,6 @@
 import { createContext } from 'react';
-import type { AppServices, SessionServices } from '../services/app-services';
+import type { AppServices } from '../services/app-services';
+import type { SessionServices } from '../services/session-services';
 import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -11,6 +11,8 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export interface ApiRequest extends AxiosRequestConfig {
   /** Defaults to the current session's token. */
   token?: string | null;
+  /** A reply without this `id` is treated as no reply. */
+  expectedId?: string;
 }
 
 interface UploadOptions {
@@ -19,6 +21,15 @@ interface UploadOptions {
 }
 
 const DOWNLOAD_ERROR_MESSAGES: Record<number, string> = { 403: 'Not allowed', 404: 'Not found' };
+
+/** 410 Gone, so that the upload is not retried. */
+const MISSING_FILE_ERROR: ApiError = { status: 410, message: 'The file is no longer on this phone' };
+
+/** A Wi-Fi login page answers any request with 200 and a body of its own. */
+function isApiReply(status: number, body: unknown, expectedId?: string): boolean {
+  if (typeof body !== 'object' || body === null) return status === 204 && !expectedId;
+  return !expectedId || ('id' in body && body.id === expectedId);
+}
 
 function createAuthorizationHeaders(token: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
@@ -47,14 +58,13 @@ export class ApiClient {
     });
   }
 
-  async sendRequest<Body>({ token = this.token, ...config }: ApiRequest): Promise<Body> {
+  async sendRequest<Body>({ token = this.token, expectedId, ...config }: ApiRequest): Promise<Body> {
     const headers = { ...config.headers, ...createAuthorizationHeaders(token) };
     const { status, data } = await this.http.request<Body>({ ...config, headers }).catch(() => {
       throw UNREACHABLE_ERROR;
     });
     if (status >= 300) throw this.reportError(parseErrorResponse(status, data), token);
-    // A Wi-Fi login page answers any request with 200 and HTML.
-    if (status !== 204 && typeof data !== 'object') throw UNREACHABLE_ERROR;
+    if (!isApiReply(status, data, expectedId)) throw UNREACHABLE_ERROR;
     this.successes.notify();
     return data;
   }
@@ -68,7 +78,9 @@ export class ApiClient {
     form.append('id', file.id);
     form.append('kind', file.kind);
     form.append('name', file.name);
-    await this.device.files.appendToForm(form, getStoredFileName(file), file.mime);
+    await this.device.files.appendToForm(form, getStoredFileName(file), file.mime).catch(() => {
+      throw MISSING_FILE_ERROR;
+    });
 
     const controller = new AbortController();
     const startTimeout = () => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
@@ -77,6 +89,7 @@ export class ApiClient {
       method: 'POST',
       url: API_PATHS.attachments,
       data: form,
+      expectedId: file.id,
       token,
       headers: { 'Content-Type': 'multipart/form-data' },
       timeout: 0,

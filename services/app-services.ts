@@ -1,9 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 import { ApiClient } from './api-client';
 import type { Device } from './device';
-import type { DraftStore } from './drafts/draft-store';
 import type { PushService } from './push-service';
-import type { SyncEngine } from './sync/sync-engine';
+import type { SessionServices } from './session-services';
 
 /** Everything that an entry point passes to `App`. */
 export interface AppOptions {
@@ -15,11 +14,6 @@ export interface AppOptions {
   httpAdapter?: AxiosAdapter;
 }
 
-/** The services that belong to the signed-in user. */
-export interface SessionServices {
-  syncEngine: SyncEngine;
-  drafts: DraftStore;
-}
 
 export interface AppServices extends Pick<AppOptions, 'device' | 'pushService'> {
   client: ApiClient;

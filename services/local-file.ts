@@ -16,6 +16,10 @@ export function getStoredFileName({ id, mime }: Pick<LocalFile, 'id' | 'mime'>):
   return `${id}.${mime === 'video/quicktime' ? 'mov' : mime.split('/')[1]}`;
 }
 
+export function listRemovedFiles(previous: LocalFile[], current: LocalFile[]): LocalFile[] {
+  return previous.filter(file => !current.some(({ id }) => id === file.id));
+}
+
 export async function deleteLocalFiles(storage: FileStorage, files: LocalFile[]): Promise<void> {
   for (const file of files) await ignoreFailure(storage.deleteFile(getStoredFileName(file)));
 }

@@ -1,11 +1,10 @@
 import type { AuthResponse } from '@sidetowel/shared';
 import { API_PATHS } from '../services/api-paths';
 import type { Device } from '../services/device';
-import { DraftStore } from '../services/drafts/draft-store';
 import { ignoreFailure, readJson } from '../services/json-storage';
+import { SessionServices } from '../services/session-services';
 import type { QueuedRun } from '../services/sync/queued-run';
-import type { SyncClock } from '../services/sync/retry-tracker';
-import { SyncEngine } from '../services/sync/sync-engine';
+import { systemClock } from '../services/sync/sync-clock';
 import { api, cacheRestored } from './api';
 import type { AppThunk } from './create-store';
 import { clearQueryCache, readQueryCache } from './query-cache';
@@ -17,13 +16,6 @@ import {
 } from './session-slice';
 import { queueChanged } from './sync-slice';
 
-const systemClock: SyncClock = {
-  now: () => Date.now(),
-  schedule(callback, delayMs) {
-    const timeout = setTimeout(callback, delayMs);
-    return () => clearTimeout(timeout);
-  },
-};
 
 function listAcknowledgedIds(runs: QueuedRun[]): string[] {
   return runs.flatMap(({ run, receipt, uploadedFileIds }) =>
@@ -42,23 +34,19 @@ const publishQueue =
 
 const startSessionServices =
   (authorId: string, token: string): AppThunk =>
-  async (dispatch, getState, services) => {
+  (dispatch, _getState, services) => {
     const { client, device } = services;
-    const onChange = (runs: QueuedRun[]) => dispatch(publishQueue(runs));
-    const syncEngine = new SyncEngine({
+    services.session?.syncEngine.stop();
+    services.session = new SessionServices({
       authorId,
       token,
       client,
       device,
       clock: systemClock,
-      onChange,
+      onChange: runs => dispatch(publishQueue(runs)),
     });
-    const drafts = new DraftStore(device, authorId);
-    services.session?.syncEngine.stop();
-    services.session = { syncEngine, drafts };
     client.token = token;
-    await syncEngine.start();
-    await drafts.loadDrafts(getState().sync.runs.map(({ run }) => run.id));
+    return services.session.start();
   };
 
 async function clearCachedData({ storage, downloads }: Device): Promise<void> {

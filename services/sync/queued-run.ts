@@ -1,7 +1,6 @@
 import type { RunOutcome, SubmitRunInput, TaskDetail } from '@sidetowel/shared';
+import type { ApiError } from '../api-error';
 import type { LocalFile } from '../local-file';
-
-export const QUEUE_FORMAT_VERSION = 1;
 
 export interface RunSubmission {
   run: Omit<SubmitRunInput, 'sentAt'>;
@@ -12,13 +11,11 @@ export interface RunSubmission {
 
 /** The stored form. A change to it needs a new `formatVersion` and a migration in `QueueStore`. */
 export interface QueueRecord extends RunSubmission {
-  formatVersion: typeof QUEUE_FORMAT_VERSION;
-  authorId: string;
   /** Set once the server has acknowledged the run. */
   receipt: { outcome: RunOutcome; acknowledgedAtMs: number } | null;
   uploadedFileIds: string[];
   /** The server's reason for each refusal, by run id or file id. */
-  refusals: Record<string, string>;
+  refusals: Record<string, ApiError>;
 }
 
 /** `failed` has used up its retries; `refused` was rejected by the server and is not retried. */

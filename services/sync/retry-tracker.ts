@@ -1,12 +1,7 @@
 import type { Unsubscribe } from '../device';
+import type { SyncClock } from './sync-clock';
 
-export const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
-
-export interface SyncClock {
-  now(): number;
-  /** Calls `callback` after `delayMs`, and returns a function that cancels the call. */
-  schedule(callback: () => void, delayMs: number): Unsubscribe;
-}
+const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
 
 interface Failure {
   count: number;

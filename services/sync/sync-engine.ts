@@ -1,23 +1,12 @@
 import type { Run } from '@sidetowel/shared';
 import type { ApiClient } from '../api-client';
-import { isTransientError, toApiError, UNREACHABLE_ERROR, type ApiError } from '../api-error';
+import { isTransientError, toApiError, type ApiError } from '../api-error';
 import { API_PATHS } from '../api-paths';
 import type { Device, Unsubscribe } from '../device';
-import { ignoreFailure } from '../json-storage';
-import { isExpired, QueueStore } from './queue-store';
-import {
-  QUEUE_FORMAT_VERSION,
-  type QueuedRun,
-  type QueueRecord,
-  type RunSubmission,
-} from './queued-run';
+import { QueueStore } from './queue-store';
+import type { QueuedRun, RunSubmission } from './queued-run';
 import { RetryTracker, type SyncClock } from './retry-tracker';
-import {
-  listPendingRequests,
-  selectNextRequests,
-  toQueuedRun,
-  type SyncRequest,
-} from './sync-requests';
+import { listPendingRequests, selectNextRequests, toQueuedRun, type SyncRequest } from './sync-requests';
 
 export interface SyncEngineOptions {
   authorId: string;
@@ -33,36 +22,34 @@ export interface SyncEngineOptions {
  * run can never be sent as someone other than its author.
  */
 export class SyncEngine {
-  private readonly store: QueueStore;
+  private readonly queue: QueueStore;
   private readonly retries: RetryTracker;
-  private readonly records = new Map<string, QueueRecord>();
   private readonly inFlight = new Set<SyncRequest>();
   private subscriptions: Unsubscribe[] = [];
-  private isOnline = false;
+  /** One per period online, aborted when that period ends. Null while offline. */
+  private connection: AbortController | null = null;
   private isStopped = false;
 
   constructor(private readonly options: SyncEngineOptions) {
-    this.store = new QueueStore(options.device);
+    this.queue = new QueueStore(options.device, options.authorId);
     this.retries = new RetryTracker(options.clock, () => this.startRequests());
   }
 
-  async start(): Promise<void> {
-    const { authorId, client, device } = this.options;
-    for (const record of await this.store.readRecords(authorId))
-      this.records.set(record.run.id, record);
-    if (this.isStopped) return;
+  /** Loads the stored queue and starts sending. Resolves to the ids of the stored runs. */
+  async start(): Promise<string[]> {
+    const { client, device } = this.options;
+    await this.queue.loadRecords();
+    const runIds = this.queue.listRecords().map(({ run }) => run.id);
+    if (this.isStopped) return runIds;
     this.subscriptions = [
-      device.connectivity.subscribe(isOnline => {
-        const hasReconnected = isOnline && !this.isOnline;
-        this.isOnline = isOnline;
-        if (hasReconnected) this.resumeSending();
-      }),
+      device.connectivity.subscribe(isOnline => this.handleConnectivity(isOnline)),
       client.successes.subscribe(() => {
         this.retries.makeDue('exhausted');
         this.startRequests();
       }),
     ];
     this.handleChange();
+    return runIds;
   }
 
   stop(): void {
@@ -73,16 +60,7 @@ export class SyncEngine {
 
   /** Resolves once the run is stored on the device, and rejects if it cannot be. */
   async enqueueRun(submission: RunSubmission): Promise<void> {
-    const record: QueueRecord = {
-      ...submission,
-      formatVersion: QUEUE_FORMAT_VERSION,
-      authorId: this.options.authorId,
-      receipt: null,
-      uploadedFileIds: [],
-      refusals: {},
-    };
-    await this.store.writeRecord(record);
-    this.records.set(record.run.id, record);
+    await this.queue.addRecord(submission);
     this.handleChange();
   }
 
@@ -94,111 +72,85 @@ export class SyncEngine {
 
   /** Starts a failed or refused run again with a full set of retries. */
   async retryRun(runId: string): Promise<void> {
-    await this.updateRecord(runId, record => {
-      this.retries.reset(listPendingRequests(record).map(request => request.id));
-      return { refusals: {} };
-    });
+    const record = this.queue.findRecord(runId);
+    if (!record) return;
+    this.retries.reset(listPendingRequests(record).map(request => request.id));
+    await this.updateRecord(runId, () => ({ refusals: {} }));
     this.handleChange();
   }
 
   async discardRun(runId: string): Promise<void> {
-    const record = this.records.get(runId);
-    if (!record) return;
-    await this.store.deleteRecord(record);
-    this.records.delete(runId);
-    this.handleChange();
+    await this.queue.deleteRecord(runId).finally(() => this.handleChange());
   }
 
-  private listRecords(): QueueRecord[] {
-    return [...this.records.values()].sort(
-      (a, b) => Date.parse(a.run.submittedAt) - Date.parse(b.run.submittedAt),
-    );
+  private handleConnectivity(isOnline: boolean): void {
+    if (!isOnline) {
+      this.connection?.abort();
+      this.connection = null;
+    } else if (!this.connection) {
+      this.connection = new AbortController();
+      this.resumeSending();
+    }
   }
 
   private handleChange(): void {
     if (this.isStopped) return;
-    for (const record of this.records.values()) {
-      if (!isExpired(record, this.options.clock.now())) continue;
-      this.records.delete(record.run.id);
-      void ignoreFailure(this.store.deleteRecord(record));
-    }
-    this.options.onChange(this.listRecords().map(record => toQueuedRun(record, this.retries)));
+    this.queue.deleteExpiredRecords(this.options.clock.now());
+    this.options.onChange(this.queue.listRecords().map(record => toQueuedRun(record, this.retries)));
     this.startRequests();
   }
 
   private startRequests(): void {
-    if (this.isStopped || !this.isOnline) return;
-    for (const request of selectNextRequests(
-      this.listRecords(),
-      [...this.inFlight],
-      this.retries,
-    )) {
-      void this.processRequest(request);
-    }
+    if (this.isStopped || !this.connection) return;
+    const requests = selectNextRequests(this.queue.listRecords(), [...this.inFlight], this.retries);
+    for (const request of requests) void this.processRequest(request, this.connection.signal);
   }
 
-  private async processRequest(request: SyncRequest): Promise<void> {
+  private async processRequest(request: SyncRequest, signal: AbortSignal): Promise<void> {
     this.inFlight.add(request);
     try {
-      await this.sendRequest(request);
+      await this.sendRequest(request, signal);
       this.retries.reset([request.id]);
     } catch (error) {
-      await this.handleFailure(request, toApiError(error));
+      // An attempt during which the phone went offline uses no retry.
+      if (!signal.aborted) await this.handleFailure(request, toApiError(error));
     }
     this.inFlight.delete(request);
     this.handleChange();
   }
 
-  private async sendRequest({ id, record: { run }, file }: SyncRequest): Promise<void> {
+  /**
+   * `signal` aborts a run's request, so that a reconnect does not wait for a dead socket to time
+   * out. An upload is not aborted, because it can survive a brief loss of signal.
+   */
+  private async sendRequest({ id, record: { run }, file }: SyncRequest, signal: AbortSignal): Promise<void> {
     const { client, clock, token } = this.options;
     if (file) {
-      const attachment = await client.uploadFile(file, { token });
-      if (attachment.id !== id) throw UNREACHABLE_ERROR;
-      return this.updateRecord(run.id, record => ({
-        uploadedFileIds: [...record.uploadedFileIds, id],
-      }));
+      await client.uploadFile(file, { token });
+      return this.updateRecord(run.id, record => ({ uploadedFileIds: [...record.uploadedFileIds, id] }));
     }
-    const data = { ...run, sentAt: new Date(clock.now()).toISOString() };
-    const storedRun = await client.sendRequest<Run>({
+    const { outcome } = await client.sendRequest<Run>({
       method: 'POST',
       url: API_PATHS.runs,
-      data,
+      data: { ...run, sentAt: new Date(clock.now()).toISOString() },
+      expectedId: id,
       token,
+      signal,
     });
-    if (storedRun.id !== id) throw UNREACHABLE_ERROR;
-    return this.updateRecord(id, () => ({
-      receipt: { outcome: storedRun.outcome, acknowledgedAtMs: clock.now() },
-    }));
+    return this.updateRecord(id, () => ({ receipt: { outcome, acknowledgedAtMs: clock.now() } }));
   }
 
-  private async handleFailure(
-    { id, record: { run } }: SyncRequest,
-    error: ApiError,
-  ): Promise<void> {
+  private async handleFailure({ id, record }: SyncRequest, error: ApiError): Promise<void> {
     if (this.isStopped) return;
-    if (error.status === 401) {
-      // The queue stays stored for the author's next session.
-      this.stop();
-    } else if (!isTransientError(error)) {
-      this.retries.reset([id]);
-      await this.updateRecord(run.id, record => ({
-        refusals: { ...record.refusals, [id]: error.message },
-      }));
-    } else if (this.isOnline) {
-      this.retries.recordFailure(id, error.message);
-    }
+    // After a 401 the queue stays stored for the author's next session.
+    if (error.status === 401) return this.stop();
+    if (isTransientError(error)) return this.retries.recordFailure(id, error.message);
+    this.retries.reset([id]);
+    await this.updateRecord(record.run.id, ({ refusals }) => ({ refusals: { ...refusals, [id]: error } }));
   }
 
-  private async updateRecord(
-    runId: string,
-    getChanges: (record: QueueRecord) => Partial<QueueRecord>,
-  ): Promise<void> {
-    const record = this.records.get(runId);
+  private async updateRecord(...update: Parameters<QueueStore['updateRecord']>): Promise<void> {
     // After a stop, the next session's engine may already be writing this key.
-    if (!record || this.isStopped) return;
-    const updated = { ...record, ...getChanges(record) };
-    this.records.set(runId, updated);
-    // If this write fails, the request is repeated after a restart, and the server deduplicates it.
-    await ignoreFailure(this.store.writeRecord(updated));
+    if (!this.isStopped) await this.queue.updateRecord(...update);
   }
 }

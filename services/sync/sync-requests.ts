@@ -43,7 +43,7 @@ export function selectNextRequests(
 export function toQueuedRun(record: QueueRecord, retries: RetryTracker): QueuedRun {
   if (isSynced(record)) return { ...record, syncState: 'synced', errorMessage: null };
   const [refusal] = Object.values(record.refusals);
-  if (refusal !== undefined) return { ...record, syncState: 'refused', errorMessage: refusal };
+  if (refusal) return { ...record, syncState: 'refused', errorMessage: refusal.message };
   const ids = listPendingRequests(record).map(request => request.id);
   return {
     ...record,
