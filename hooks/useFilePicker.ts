@@ -2,6 +2,7 @@ import { findAttachmentError, type AttachmentKind } from '@sidetowel/shared';
 import { useState } from 'react';
 import type { FileSource } from '../services/device';
 import { getStoredFileName, type LocalFile } from '../services/local-file';
+import { useAsyncAction } from './useFeedback';
 import { useServices } from './useServices';
 
 export interface PickError {
@@ -17,6 +18,11 @@ const SOURCES: Record<FileSource, { kind: AttachmentKind; permissionName: string
   documents: { kind: 'file', permissionName: 'Files' },
 };
 
+const STORAGE_ERROR = {
+  message: 'This phone could not store the file. Free up some space and try again.',
+};
+const READ_ERROR = { message: 'That file could not be read. Try another one.' };
+
 /** Picks a file, checks its type and size, and copies it out of the picker's temporary directory. */
 export function useFilePicker(onPicked: (file: LocalFile) => void) {
   const { device } = useServices();
@@ -24,7 +30,8 @@ export function useFilePicker(onPicked: (file: LocalFile) => void) {
 
   async function importPickedFile(source: FileSource): Promise<PickError | null> {
     const { kind, permissionName } = SOURCES[source];
-    const result = await device.pickFile(source);
+    const result = await device.pickFile(source).catch(() => null);
+    if (!result) return READ_ERROR;
     if (result.status === 'cancelled') return null;
     if (result.status === 'denied') {
       const message = `${permissionName} access is off. To turn it on, open Settings, choose Sidetowel and allow ${permissionName}.`;
@@ -42,12 +49,9 @@ export function useFilePicker(onPicked: (file: LocalFile) => void) {
     return null;
   }
 
-  async function pickFile(source: FileSource): Promise<void> {
-    const storageError = {
-      message: 'This phone could not store the file. Free up some space and try again.',
-    };
-    setPickError(await importPickedFile(source).catch(() => storageError));
-  }
+  const [pickFile] = useAsyncAction(async (source: FileSource) =>
+    setPickError(await importPickedFile(source).catch(() => STORAGE_ERROR)),
+  );
 
   return { pickFile, pickError };
 }

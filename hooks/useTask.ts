@@ -1,21 +1,12 @@
 import type { TaskDetail } from '@sidetowel/shared';
 import { useMemo } from 'react';
+import { isTransientError, toApiError } from '../services/api-error';
 import { applyQueue } from '../services/sync/apply-queue';
-import type { RootState } from '../store/create-store';
-import { tasksApi, useGetTaskQuery } from '../store/endpoints/tasks';
+import { useGetTaskQuery } from '../store/endpoints/tasks';
+import { selectScheduleWithTask } from '../store/schedule-selectors';
 import { useQueuedRuns } from './useQueuedRuns';
 import { useAppSelector } from './useStore';
 import { useUser } from './useUser';
-
-function selectScheduleWithTask(state: RootState, taskId: string, fetchedAfterMs: number) {
-  return tasksApi.util
-    .selectCachedArgsForQuery(state, 'getSchedule')
-    .map(locationId => tasksApi.endpoints.getSchedule.select(locationId)(state))
-    .find(
-      ({ data, fulfilledTimeStamp = 0 }) =>
-        fulfilledTimeStamp > fetchedAfterMs && data?.tasks.some(({ id }) => id === taskId),
-    )?.data;
-}
 
 /** A task with its items, from its own query or a cached schedule, whichever is newer. */
 export function useTask(taskId: string) {
@@ -41,5 +32,6 @@ export function useTask(taskId: string) {
     return detail && applyQueue(detail, queuedRuns, user);
   }, [schedule, fetchedTask, taskId, queuedRuns, user]);
 
-  return { task, query };
+  const isRefused = query.isError && !isTransientError(toApiError(query.error));
+  return { task: isRefused ? undefined : task, query };
 }

@@ -2,18 +2,20 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import {
   getTaskGroup,
   isCurrentTask,
-  TASK_GROUPS,
   type Task,
   type TaskFilters,
   type TaskGroup,
 } from '@sidetowel/shared';
 import { useMemo } from 'react';
 import { applyQueue, type WithQueuedRun } from '../services/sync/apply-queue';
+import { useListTasksByGroupInfiniteQuery } from '../store/endpoints/tasks';
 import {
-  getGroupOrder,
-  useGetScheduleQuery,
-  useListTasksByGroupInfiniteQuery,
-} from '../store/endpoints/tasks';
+  countUnloadedTasks,
+  listPagedTasks,
+  listTaskGroups,
+  sortGroupTasks,
+} from '../store/task-group-pages';
+import { useCachedLocations, useCachedSchedules } from './useCachedSchedules';
 import { useLocations } from './useLocations';
 import { usePolling } from './usePolling';
 import { useQueuedRuns } from './useQueuedRuns';
@@ -26,25 +28,33 @@ export interface GroupedTasks {
   count: number;
 }
 
-/** True when the location's cached schedule holds every task that `filters` can match. */
-function isCoveredBySchedule({
-  locationId,
-  current,
-  from,
-  to,
-  flag,
-  status,
-}: TaskFilters): boolean {
-  return locationId !== undefined && current === true && !from && !to && !flag && !status;
-}
+const EQUALITY_FILTER_NAMES = [
+  'locationId',
+  'templateId',
+  'equipmentId',
+  'assigneeId',
+  'category',
+] as const;
+const LOCAL_FILTER_NAMES: string[] = ['current', 'group', ...EQUALITY_FILTER_NAMES];
 
 function matchesFilters(task: Task, filters: TaskFilters): boolean {
-  const names = ['templateId', 'equipmentId', 'assigneeId', 'category'] as const;
-  return names.every(name => filters[name] === undefined || filters[name] === task[name]);
+  return EQUALITY_FILTER_NAMES.every(
+    name => filters[name] === undefined || filters[name] === task[name],
+  );
 }
 
-function compareDueTimes(a: Task, b: Task): number {
-  return Date.parse(a.dueDate) - Date.parse(b.dueDate) || Date.parse(a.dueAt) - Date.parse(b.dueAt);
+/** The locations whose cached schedules hold every task that `filters` can match, if any do. */
+function useCoveringLocationIds(filters: TaskFilters): string[] | undefined {
+  const { locations } = useLocations();
+  const cachedIds = useCachedLocations().map(({ id }) => id);
+  const locationIds = filters.locationId ? [filters.locationId] : locations.map(({ id }) => id);
+  const isCovered =
+    filters.current &&
+    locationIds.every(id => cachedIds.includes(id)) &&
+    Object.entries(filters).every(
+      ([name, value]) => value === undefined || LOCAL_FILTER_NAMES.includes(name),
+    );
+  return isCovered ? locationIds : undefined;
 }
 
 /** The tasks that match `filters`, grouped by status at `now`. `filters` must be memoized. */
@@ -52,42 +62,35 @@ export function useTaskGroups(filters: TaskFilters, now: number) {
   const user = useUser();
   const queuedRuns = useQueuedRuns();
   const { locationsById } = useLocations();
-  const cachedLocationId = isCoveredBySchedule(filters) ? filters.locationId : undefined;
-  const scheduleQuery = useGetScheduleQuery(cachedLocationId ?? skipToken);
+  const coveringIds = useCoveringLocationIds(filters);
+  const scheduleQuery = useCachedSchedules(coveringIds ?? []);
   const pagedQuery = useListTasksByGroupInfiniteQuery(
-    cachedLocationId ? skipToken : filters,
+    coveringIds ? skipToken : filters,
     usePolling(),
   );
-  const schedule = scheduleQuery.currentData;
+  const cachedTasks = scheduleQuery.currentData;
   const pages = pagedQuery.currentData?.pages;
 
   const groups = useMemo(() => {
-    const getTimeZone = (task: Task) =>
-      locationsById.get(task.locationId)?.timeZone ?? task.timeZone;
-    // A task that changed group between two page requests is on both pages.
-    const pagedTasks = new Map(pages?.flatMap(page => page.items).map(task => [task.id, task]));
-    const tasks = (
-      schedule?.tasks.filter(task => matchesFilters(task, filters)) ?? [...pagedTasks.values()]
-    )
-      .map(task => applyQueue(task, queuedRuns, user))
-      .filter(task => !filters.current || isCurrentTask(task, now, getTimeZone(task)))
-      .sort(compareDueTimes);
-    const taskGroups = tasks.map(task => getTaskGroup(task, now, getTimeZone(task)));
-
-    return TASK_GROUPS.filter(group => (filters.group ?? group) === group).map(
-      (group): GroupedTasks => {
-        const groupTasks = tasks.filter((_, index) => taskGroups[index] === group);
-        const loadedCount =
-          pages?.flatMap(page => (page.group === group ? page.items : [])).length ?? 0;
-        const unloadedCount = Math.max(0, (pages?.[0]?.counts[group] ?? 0) - loadedCount);
-        return {
-          group,
-          tasks: getGroupOrder(group) === 'desc' ? groupTasks.reverse() : groupTasks,
-          count: groupTasks.length + unloadedCount,
-        };
-      },
+    const serverTasks = pages
+      ? listPagedTasks(pages)
+      : (cachedTasks ?? []).filter(task => matchesFilters(task, filters));
+    const tasksByGroup = new Map<TaskGroup, WithQueuedRun[]>(
+      listTaskGroups(filters).map(group => [group, []]),
     );
-  }, [schedule, pages, filters, queuedRuns, user, locationsById, now]);
+    for (const serverTask of serverTasks) {
+      const task = applyQueue(serverTask, queuedRuns, user);
+      const timeZone = locationsById.get(task.locationId)?.timeZone ?? task.timeZone;
+      if (!filters.current || isCurrentTask(task, now, timeZone))
+        tasksByGroup.get(getTaskGroup(task, now, timeZone))?.push(task);
+    }
 
-  return { query: cachedLocationId ? scheduleQuery : pagedQuery, groups };
+    return [...tasksByGroup].map(([group, tasks]): GroupedTasks => ({
+      group,
+      tasks: sortGroupTasks(group, tasks, { isPaged: pages !== undefined }),
+      count: tasks.length + countUnloadedTasks(pages ?? [], group),
+    }));
+  }, [cachedTasks, pages, filters, queuedRuns, user, locationsById, now]);
+
+  return { query: coveringIds ? scheduleQuery : pagedQuery, groups };
 }

@@ -20,7 +20,8 @@ beforeEach(() => {
 });
 
 /** Resolves to the profile or to the error. */
-const requestProfile = options => client.sendRequest({ url: '/me', ...options }).catch(error => error);
+const requestProfile = options =>
+  client.sendRequest({ url: '/me', ...options }).catch(error => error);
 
 test.each([
   [14_999, FAKE_USERS.staff],

@@ -23,7 +23,10 @@ interface UploadOptions {
 const DOWNLOAD_ERROR_MESSAGES: Record<number, string> = { 403: 'Not allowed', 404: 'Not found' };
 
 /** 410 Gone, so that the upload is not retried. */
-const MISSING_FILE_ERROR: ApiError = { status: 410, message: 'The file is no longer on this phone' };
+const MISSING_FILE_ERROR: ApiError = {
+  status: 410,
+  message: 'The file is no longer on this phone',
+};
 
 /** A Wi-Fi login page answers any request with 200 and a body of its own. */
 function isApiReply(status: number, body: unknown, expectedId?: string): boolean {
@@ -58,7 +61,11 @@ export class ApiClient {
     });
   }
 
-  async sendRequest<Body>({ token = this.token, expectedId, ...config }: ApiRequest): Promise<Body> {
+  async sendRequest<Body>({
+    token = this.token,
+    expectedId,
+    ...config
+  }: ApiRequest): Promise<Body> {
     const headers = { ...config.headers, ...createAuthorizationHeaders(token) };
     const { status, data } = await this.http.request<Body>({ ...config, headers }).catch(() => {
       throw UNREACHABLE_ERROR;

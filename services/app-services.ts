@@ -14,7 +14,6 @@ export interface AppOptions {
   httpAdapter?: AxiosAdapter;
 }
 
-
 export interface AppServices extends Pick<AppOptions, 'device' | 'pushService'> {
   client: ApiClient;
   /** Those of the latest session. Null until the first sign-in. */

@@ -13,7 +13,10 @@ export class RecordStore<Value extends object> {
 
   /** A record in another format is left in place for the app version that can read it. */
   async readRecords(): Promise<Value[]> {
-    const records = await readAllJson<Value & { formatVersion: unknown }>(this.storage, this.keyPrefix);
+    const records = await readAllJson<Value & { formatVersion: unknown }>(
+      this.storage,
+      this.keyPrefix,
+    );
     return records.filter(record => record.formatVersion === this.formatVersion);
   }
 

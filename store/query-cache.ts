@@ -1,5 +1,6 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
+import { MINUTE_MS } from '@sidetowel/shared';
 import type { KeyValueStorage } from '../services/device';
 import { ignoreFailure, listKeys, readAllJson } from '../services/json-storage';
 import { api } from './api';
@@ -13,6 +14,9 @@ const CACHE_FORMAT_VERSION = 1;
 
 const MAX_ENTRIES_PER_ENDPOINT = 25;
 const MAX_PERSISTED_PAGES = 6;
+
+/** Unchanged data is written again once per interval, only to keep its stored age accurate. */
+const REWRITE_INTERVAL_MS = 10 * MINUTE_MS;
 
 type ApiRootState = { api: ReturnType<typeof api.reducer> };
 type Queries = ApiRootState['api']['queries'];
@@ -33,6 +37,15 @@ function limitPages(data: unknown): unknown {
   };
 }
 
+function needsWrite(previous: QueryEntry, entry: QueryEntry): boolean {
+  const getIntervalIndex = ({ fulfilledTimeStamp = 0 }: QueryEntry) =>
+    Math.floor(fulfilledTimeStamp / REWRITE_INTERVAL_MS);
+  return (
+    entry.status === QueryStatus.fulfilled &&
+    (entry.data !== previous.data || getIntervalIndex(entry) !== getIntervalIndex(previous))
+  );
+}
+
 export function createQueryCacheMiddleware(
   storage: KeyValueStorage,
 ): Middleware<object, ApiRootState> {
@@ -49,8 +62,9 @@ export function createQueryCacheMiddleware(
       if (queries === previous) return result;
 
       for (const [cacheKey, entry] of Object.entries(queries)) {
-        const hasChanged = previous[cacheKey] !== undefined && previous[cacheKey] !== entry;
-        if (!hasChanged || entry?.status !== QueryStatus.fulfilled) continue;
+        // An entry without a predecessor has just been restored from storage.
+        const previousEntry = previous[cacheKey];
+        if (!entry || !previousEntry || !needsWrite(previousEntry, entry)) continue;
         const record = {
           formatVersion: CACHE_FORMAT_VERSION,
           cacheKey,

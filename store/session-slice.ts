@@ -1,4 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { User } from '@sidetowel/shared';
 import { profileApi } from './endpoints/profile';
 
@@ -38,7 +39,9 @@ export const sessionSlice = createSlice({
       isAnyOf(getProfile.matchFulfilled, saveProfile.matchFulfilled),
       (state, { payload }) => {
         // A response can arrive after its user has signed out.
-        if (state.user?.id === payload.id) state.user = payload;
+        if (state.user?.id !== payload.id) return;
+        // Every screen reads the user, so an unchanged profile must keep its identity.
+        state.user = copyWithStructuralSharing(state.user, payload);
       },
     );
   },

@@ -16,7 +16,6 @@ import {
 } from './session-slice';
 import { queueChanged } from './sync-slice';
 
-
 function listAcknowledgedIds(runs: QueuedRun[]): string[] {
   return runs.flatMap(({ run, receipt, uploadedFileIds }) =>
     receipt ? [run.id, ...uploadedFileIds] : [],

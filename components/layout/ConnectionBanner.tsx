@@ -25,10 +25,9 @@ export function RefreshSpinner({ query }: { query: QueryResult }) {
   return isSlow ? <Spinner label="Refreshing" /> : null;
 }
 
-function describeDataAge(query: QueryResult | undefined, now: number): string {
-  if (!query?.fulfilledTimeStamp) return '';
-  const ageMs = now - query.fulfilledTimeStamp;
-  return `Updated ${ageMs < MINUTE_MS ? 'just now' : `${formatDuration(ageMs)} ago`}.`;
+function describeDataAge(query: QueryResult | undefined, now: number): string | false {
+  const ageMs = now - (query?.fulfilledTimeStamp || now);
+  return ageMs >= MINUTE_MS && `Updated ${formatDuration(ageMs)} ago.`;
 }
 
 function useBannerContent(query: QueryResult | undefined) {
@@ -37,7 +36,8 @@ function useBannerContent(query: QueryResult | undefined) {
   const unsentRuns = useUnsentRuns();
   const isSendingSlowly = useIsSlow(unsentRuns.length > 0);
   const failedCount = unsentRuns.filter(run => run.syncState !== 'local').length;
-  const isStale = query?.isError && getUsableData(query) !== undefined;
+  // `error`, unlike `isError`, stays set while the query is retried, so the banner does not blink.
+  const isStale = query?.error !== undefined && getUsableData(query) !== undefined;
   const unsentText = pluralize('run', unsentRuns.length, true);
 
   if (failedCount > 0) {
@@ -48,14 +48,13 @@ function useBannerContent(query: QueryResult | undefined) {
     };
   }
   if (!isOnline || isStale) {
-    const detail =
-      unsentRuns.length > 0
-        ? `${unsentText} ${pluralize('is', unsentRuns.length)} saved on this phone.`
-        : describeDataAge(query, now);
-    return {
-      icon: CloudOffIcon,
-      text: `${isOnline ? 'Server not answering.' : 'Offline.'} ${detail}`.trim(),
-    };
+    const sentences = [
+      isOnline ? 'Server not answering.' : 'Offline.',
+      unsentRuns.length > 0 &&
+        `${unsentText} ${pluralize('is', unsentRuns.length)} saved on this phone.`,
+      describeDataAge(query, now),
+    ];
+    return { icon: CloudOffIcon, text: sentences.filter(Boolean).join(' ') };
   }
   return isSendingSlowly ? { icon: RefreshCwIcon, text: `Sending ${unsentText}…` } : null;
 }

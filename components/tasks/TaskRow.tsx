@@ -11,7 +11,7 @@ import {
   type TemperatureUnit,
 } from '@sidetowel/shared';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useSessionServices } from '../../hooks/useServices';
 import { useUser } from '../../hooks/useUser';
@@ -32,6 +32,9 @@ const STATUS_TONES: Record<TaskStatus, Tone> = {
   missed: 'danger',
 };
 
+/** Below this width, in points of text at its default size, a badge goes under the title. */
+const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
+
 function renderResultBadge({ reading, outOfRange, skipped }: WithQueuedRun, unit: TemperatureUnit) {
   const readingLabel = reading === null ? null : formatTemperature(reading, unit);
   if (outOfRange)
@@ -47,8 +50,6 @@ function renderResultBadge({ reading, outOfRange, skipped }: WithQueuedRun, unit
 }
 
 function renderBadge(task: WithQueuedRun, now: number, unit: TemperatureUnit) {
-  if (task.queuedRun && task.queuedRun.syncState !== 'synced')
-    return <SyncBadge syncState={task.queuedRun.syncState} />;
   const lateMs = now - toEpochMs(task.dueAt);
   switch (getTaskStatus(task, now)) {
     case 'done':
@@ -77,8 +78,14 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
   const user = useUser();
   const { syncEngine } = useSessionServices();
   const { queuedRun, completedAt, timeZone } = task;
-  const badge = renderBadge(task, now, user.tempUnit);
+  const { width, fontScale } = useWindowDimensions();
   const hasFailed = queuedRun?.syncState === 'failed';
+  const isNarrow = hasFailed || width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
+  const badge = renderBadge(task, now, user.tempUnit);
+  const inlineBadge = isNarrow && badge;
+  const syncBadge = queuedRun && queuedRun.syncState !== 'synced' && (
+    <SyncBadge syncState={queuedRun.syncState} />
+  );
   const details = completedAt
     ? [task.completedByName, formatDateTime(completedAt, timeZone, now)]
     : [
@@ -98,7 +105,7 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
       )}
       icon={completedAt ? CheckIcon : CATEGORY_ICONS[task.category]}
       tone={STATUS_TONES[getTaskStatus(task, now)]}
-      trailing={hasFailed ? null : badge}
+      trailing={inlineBadge ? null : badge}
       accessory={
         hasFailed && (
           <ActionButton
@@ -112,7 +119,12 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
       }
       onPress={() => navigation.navigate('Task', { taskId: task.id })}
     >
-      {hasFailed && <View className="flex-row pt-1">{badge}</View>}
+      {(syncBadge || inlineBadge) && (
+        <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+          {syncBadge}
+          {inlineBadge}
+        </View>
+      )}
     </ListRow>
   );
 });

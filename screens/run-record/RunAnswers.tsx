@@ -13,24 +13,23 @@ interface RunAnswersProps {
 }
 
 export function RunAnswers({ items, answers, files, onOpenChart }: RunAnswersProps) {
-  const extraFiles = files.filter(file => !answers.some(answer => answer.attachmentId === file.id));
+  const rows = items.map(item => {
+    const answer = answers.find(({ itemId }) => itemId === item.id);
+    const photo = files.find(file => item.type === 'photo' && file.id === answer?.attachmentId);
+    return { item, answer, photo };
+  });
+  const extraFiles = files.filter(file => !rows.some(row => row.photo === file));
   return (
     <>
       <SectionTitle title="Answers" />
       <RowGroup>
-        {items.map(item => {
-          const answer = answers.find(({ itemId }) => itemId === item.id);
-          const photo = files.find(file => file.id === answer?.attachmentId);
-          return (
-            <AnswerRow
-              key={item.id}
-              item={item}
-              answer={answer}
-              photo={photo}
-              onOpenChart={onOpenChart && (() => onOpenChart(item.id))}
-            />
-          );
-        })}
+        {rows.map(row => (
+          <AnswerRow
+            key={row.item.id}
+            {...row}
+            onOpenChart={onOpenChart && (() => onOpenChart(row.item.id))}
+          />
+        ))}
       </RowGroup>
       {extraFiles.length > 0 && <SectionTitle title="Attachments" />}
       <RowGroup>

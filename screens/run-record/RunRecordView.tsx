@@ -10,6 +10,7 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { getUsableData, QueryFallback } from '../../components/QueryFallback';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useNow } from '../../hooks/useNow';
+import { usePolling } from '../../hooks/usePolling';
 import { useQueuedRuns } from '../../hooks/useQueuedRuns';
 import { useUser } from '../../hooks/useUser';
 import { evaluateQueuedAnswers } from '../../services/sync/apply-queue';
@@ -19,6 +20,9 @@ import { TaskFrame } from '../task-run/TaskFrame';
 import { RunAnswers } from './RunAnswers';
 import { StoredRun } from './StoredRun';
 
+/** Photos arrive after their run, and a correction can arrive at any time. */
+const RECORD_POLL_INTERVAL_MS = 15_000;
+
 /** A run's record from the server, or from this phone's queue until the server has it. */
 export function RunRecordView({ runId, task }: { runId: string; task?: Task }) {
   const navigation = useAppNavigation();
@@ -26,7 +30,10 @@ export function RunRecordView({ runId, task }: { runId: string; task?: Task }) {
   const user = useUser();
   const queuedRun = useQueuedRuns().find(({ run }) => run.id === runId);
   const isOnServer = !queuedRun || queuedRun.receipt !== null;
-  const query = useGetRunRecordQuery(isOnServer ? runId : skipToken);
+  const query = useGetRunRecordQuery(
+    isOnServer ? runId : skipToken,
+    usePolling(RECORD_POLL_INTERVAL_MS),
+  );
   const record = getUsableData(query);
   const heading = record ?? queuedRun?.task ?? task;
   if (!heading)

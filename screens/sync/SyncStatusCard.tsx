@@ -17,8 +17,10 @@ function describeSyncState(queuedRun: QueuedRun, isOnline: boolean): string {
     ? `The answers are sent. ${pluralize('file', fileCount, true)} ${pluralize('is', fileCount)} still on this phone.`
     : 'This run is saved on this phone.';
   if (queuedRun.syncState === 'refused')
-    return `${whatIsWaiting} The server did not accept it: ${queuedRun.errorMessage}`;
+    return `${whatIsWaiting} Sending has stopped: ${queuedRun.errorMessage}`;
   if (!isOnline) return `${whatIsWaiting} Sending starts when you have a signal.`;
+  if (queuedRun.syncState === 'failed')
+    return `${whatIsWaiting} The server did not answer. Sending starts again as soon as it does.`;
   return `${whatIsWaiting} ${queuedRun.errorMessage ? 'The server is not answering, so the app keeps trying.' : 'Sending now.'}`;
 }
 

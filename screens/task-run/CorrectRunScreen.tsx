@@ -9,7 +9,7 @@ import { convertDraftUnit, createDraft, toDraftAnswers } from '../../services/dr
 import { useGetRunRecordQuery } from '../../store/endpoints/tasks';
 import { RunForm } from './RunForm';
 
-/** Reopens a done task. The form starts from the recorded answers; photos must be added again. */
+/** Reopens a done task from its recorded answers. Readings and photos are never prefilled. */
 export function CorrectRunScreen() {
   const { runId: correctsRunId, taskId } = useRouteParams<'CorrectRun'>();
   const { tempUnit } = useUser();
@@ -27,11 +27,18 @@ export function CorrectRunScreen() {
       </StackScreen>
     );
 
-  const recordedTask = { ...task, templateVersion: record.templateVersion, items: record.items };
+  const { templateVersion, items, answers } = record;
+  const recordedTask = { ...task, queuedRun: undefined, templateVersion, items };
+  const previousReadings = Object.fromEntries(
+    answers.flatMap(({ itemId, value }) => (typeof value === 'number' ? [[itemId, value]] : [])),
+  );
+  const keptAnswers = answers.filter(({ itemId }) => !(itemId in previousReadings));
   const draft = drafts.findDraft(taskId, correctsRunId) ?? {
     ...createDraft(runId, recordedTask, tempUnit),
-    answers: toDraftAnswers(record.answers, [], tempUnit),
+    answers: toDraftAnswers(keptAnswers, [], tempUnit),
     correctsRunId,
   };
-  return <RunForm initialDraft={convertDraftUnit(draft, tempUnit)} />;
+  return (
+    <RunForm initialDraft={convertDraftUnit(draft, tempUnit)} previousReadings={previousReadings} />
+  );
 }

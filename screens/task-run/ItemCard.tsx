@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, type BadgeProps } from '../../components/Badge';
+import { ErrorText } from '../../components/Notice';
 import { Typography } from '../../components/Typography';
 import type { ItemState } from './run-progress';
 import type { RunFlow } from './useRunFlow';
@@ -11,16 +12,20 @@ export interface ItemEditorProps {
   flow: RunFlow;
 }
 
-/** The frame of the item that is being answered. */
-export function ItemCard({
-  label,
-  badge,
-  children,
-}: {
-  label: string;
+const OPTIONAL_BADGE: BadgeProps = { label: 'Optional', tone: 'neutral' };
+
+interface ItemCardProps {
+  state: ItemState;
   badge?: BadgeProps;
   children: ReactNode;
-}) {
+}
+
+/** The frame of the item that is being answered. */
+export function ItemCard({
+  state: { item, serverError },
+  badge = item.required ? undefined : OPTIONAL_BADGE,
+  children,
+}: ItemCardProps) {
   return (
     <View
       className={clsx(
@@ -28,12 +33,16 @@ export function ItemCard({
         badge?.tone === 'danger' ? 'border-danger' : 'border-stripe',
       )}
     >
-      <View className="min-h-6 flex-row items-start gap-2">
-        <Typography variant="leadStrong" className="flex-1">
-          {label}
+      {/* A long label takes the whole width, and the badge wraps to just above the input. */}
+      <View className="flex-row flex-wrap items-start justify-between gap-x-2 gap-y-1">
+        <Typography variant="leadStrong" className="shrink">
+          {item.label}
         </Typography>
-        <View aria-live="polite">{badge && <Badge {...badge} />}</View>
+        <View aria-live="polite" className="min-h-6">
+          {badge && <Badge {...badge} />}
+        </View>
       </View>
+      {serverError ? <ErrorText message={serverError} /> : null}
       {children}
     </View>
   );

@@ -15,7 +15,7 @@ export function hasEditor({ item, answer }: ItemState): boolean {
 function SkipEditor({ state, flow }: ItemEditorProps) {
   const { item, answer } = state;
   return (
-    <ItemCard label={item.label} badge={{ label: "Couldn't do", tone: 'warn' }}>
+    <ItemCard state={state} badge={{ label: "Couldn't do", tone: 'warn' }}>
       <NoteEditor
         question="What stopped you?"
         explanation="A reason is required. Your manager will see it."
@@ -24,6 +24,7 @@ function SkipEditor({ state, flow }: ItemEditorProps) {
         suggestions={SKIP_REASONS}
         value={answer.skipReason ?? ''}
         onChange={skipReason => flow.updateAnswer(item.id, { skipReason })}
+        onFocus={flow.focusNote}
       />
       <ActionButton
         label="I can do this after all"
@@ -35,12 +36,10 @@ function SkipEditor({ state, flow }: ItemEditorProps) {
   );
 }
 
-function TextEditor({ state: { item, answer, error, isAnswered }, flow }: ItemEditorProps) {
+function TextEditor({ state, flow }: ItemEditorProps) {
+  const { item, answer, error, isAnswered } = state;
   return (
-    <ItemCard
-      label={item.label}
-      badge={item.required ? undefined : { label: 'Optional', tone: 'neutral' }}
-    >
+    <ItemCard state={state}>
       <TextField
         label={item.label}
         isLabelHidden

@@ -11,8 +11,16 @@ import { CheckIcon, CircleSlashIcon, SquareIcon, TriangleAlertIcon } from '../..
 import { joinDetails, ListRow, type ListRowProps } from '../../components/lists/ListRow';
 import { Typography } from '../../components/Typography';
 import { toAnswerInput } from '../../services/drafts/run-draft';
-import type { ItemEditorProps } from './ItemCard';
 import type { ItemState } from './run-progress';
+import type { RunFlow } from './useRunFlow';
+
+export interface ItemRowProps extends Pick<
+  RunFlow,
+  'hasTriedSubmit' | 'focusItem' | 'skipItem' | 'updateAnswer'
+> {
+  state: ItemState;
+  unit: TemperatureUnit;
+}
 
 function describeAnswer({ item, answer }: ItemState, unit: TemperatureUnit): Partial<ListRowProps> {
   if (answer.skipReason !== null) {
@@ -51,10 +59,9 @@ function describeAnswer({ item, answer }: ItemState, unit: TemperatureUnit): Par
 }
 
 /** An item that is not open. A checkbox toggles in place; any other item opens its card. */
-export function ItemRow({ state, flow }: ItemEditorProps) {
-  const { item, answer, error, isAnswered } = state;
-  const { unit } = flow.draft;
-  const showsError = error && (isAnswered || flow.hasTriedSubmit);
+export function ItemRow({ state, unit, ...flow }: ItemRowProps) {
+  const { item, answer, error, isAnswered, serverError } = state;
+  const errorMessage = error && (isAnswered || flow.hasTriedSubmit) ? error.message : serverError;
 
   const rowProps: ListRowProps = {
     title: item.label,
@@ -65,7 +72,7 @@ export function ItemRow({ state, flow }: ItemEditorProps) {
       !item.required && 'Optional',
     ),
     ...(isAnswered && describeAnswer(state, unit)),
-    ...(showsError && { subtitle: error.message, subtitleColor: 'danger', tone: 'danger' }),
+    ...(errorMessage && { subtitle: errorMessage, subtitleColor: 'danger', tone: 'danger' }),
   };
   if (item.type !== 'check' || answer.skipReason !== null)
     return <ListRow {...rowProps} onPress={() => flow.focusItem(state)} />;

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { clsx } from 'clsx';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { DeleteIcon } from '../../components/icons';
 import { Typography } from '../../components/Typography';
@@ -16,6 +17,9 @@ const KEY_LABELS: Partial<Record<KeypadKey, string>> = {
   backspace: 'Delete',
 };
 
+/** On a shorter screen the keys shrink to the minimum target, to leave room for the reading. */
+const MIN_HEIGHT_FOR_LARGE_KEYS = 640;
+
 interface KeypadProps {
   onKey(key: KeypadKey): void;
   actionLabel: string;
@@ -23,12 +27,16 @@ interface KeypadProps {
 }
 
 function Key({ value, onKey }: { value: KeypadKey } & Pick<KeypadProps, 'onKey'>) {
+  const isLarge = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_KEYS;
   return (
     <Pressable
       role="button"
       aria-label={KEY_LABELS[value] ?? value}
       onPress={() => onKey(value)}
-      className="h-14 items-center justify-center rounded-input bg-flour active:bg-seam"
+      className={clsx(
+        'items-center justify-center rounded-input bg-flour active:bg-seam',
+        isLarge ? 'h-14' : 'h-target',
+      )}
     >
       {value === 'backspace' ? (
         <Icon icon={DeleteIcon} size="large" />
@@ -57,7 +65,7 @@ export function Keypad({ onKey, actionLabel, onAction }: KeypadProps) {
           onPress={() => onAction()}
           className="flex-1 items-center justify-center rounded-input bg-stripe active:opacity-70"
         >
-          <Typography variant="leadStrong" color="surface" maxFontSizeMultiplier={1}>
+          <Typography variant="bodyStrong" color="surface" maxFontSizeMultiplier={1}>
             {actionLabel}
           </Typography>
         </Pressable>

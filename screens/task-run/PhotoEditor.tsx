@@ -6,21 +6,14 @@ import { CameraIcon, ImageIcon } from '../../components/icons';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { ItemCard, type ItemEditorProps } from './ItemCard';
 
-export function PhotoEditor({
-  state: {
-    item,
-    answer: { photo },
-  },
-  flow,
-}: ItemEditorProps) {
+export function PhotoEditor({ state, flow }: ItemEditorProps) {
+  const { item } = state;
+  const { photo } = state.answer;
   const { pickFile, pickError } = useFilePicker(file =>
     flow.updateAnswer(item.id, { photo: file }),
   );
   return (
-    <ItemCard
-      label={item.label}
-      badge={item.required ? undefined : { label: 'Optional', tone: 'neutral' }}
-    >
+    <ItemCard state={state}>
       {photo && (
         <FileImage file={photo} variant="original" className="h-48 rounded-input bg-flour" />
       )}

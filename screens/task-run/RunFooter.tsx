@@ -33,7 +33,7 @@ function SubmitControls({ flow }: { flow: RunFlow }) {
         label="Submit"
         variant="blocked"
         accessibilityHint={blocker}
-        onPress={hasOpenProblem ? () => flow.focusItem(focused) : flow.submitRun}
+        onPress={hasOpenProblem ? flow.focusNote : flow.submitRun}
       />
     </>
   );

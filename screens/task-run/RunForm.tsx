@@ -1,23 +1,20 @@
-import { MAX_ATTACHMENTS } from '@sidetowel/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { AddFileButton } from '../../components/files/AddFileButton';
-import { FileRow } from '../../components/files/FileRow';
 import { TextField } from '../../components/forms/TextField';
-import { RowGroup } from '../../components/lists/RowGroup';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppNavigation } from '../../hooks/useNavigation';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { ExtraFiles } from './ExtraFiles';
 import { findReasonError, isComplete } from './run-progress';
 import { RunFooter } from './RunFooter';
 import { RunItemList } from './RunItemList';
 import { TaskFrame } from './TaskFrame';
-import type { DraftFormOptions } from './useDraftForm';
-import { useRunFlow, type RunFlow } from './useRunFlow';
+import { useRunFlow, type RunFlow, type RunFlowOptions } from './useRunFlow';
 
-interface RunFormProps extends Omit<DraftFormOptions, 'onSubmitted'> {
+interface RunFormProps extends Omit<RunFlowOptions, 'onSubmitted'> {
   warning?: string | null;
   headerAction?: ReactNode;
 }
@@ -43,28 +40,6 @@ function RunIntroduction({ flow, warning }: { flow: RunFlow } & Pick<RunFormProp
   );
 }
 
-function ExtraFiles({ flow }: { flow: RunFlow }) {
-  const { extraFiles } = flow.draft;
-  return (
-    <>
-      <RowGroup>
-        {extraFiles.map(file => (
-          <FileRow
-            key={file.id}
-            file={file}
-            onRemove={() =>
-              flow.updateDraft({ extraFiles: extraFiles.filter(other => other !== file) })
-            }
-          />
-        ))}
-      </RowGroup>
-      {extraFiles.length < MAX_ATTACHMENTS && (
-        <AddFileButton onPicked={file => flow.updateDraft({ extraFiles: [...extraFiles, file] })} />
-      )}
-    </>
-  );
-}
-
 export function RunForm({ warning, headerAction, ...formOptions }: RunFormProps) {
   const navigation = useAppNavigation();
   const { showToast } = useFeedback();
@@ -75,27 +50,29 @@ export function RunForm({ warning, headerAction, ...formOptions }: RunFormProps)
       navigation.goBack();
     },
   });
-  const completeCount = flow.states.filter(isComplete).length;
+  const { draft, states } = flow;
+  const completeCount = states.filter(isComplete).length;
+  const canDiscard = !formOptions.originalSubmittedAt && states.some(state => state.isAnswered);
 
   return (
-    <TaskFrame
-      task={flow.draft.task}
-      headerAction={
-        <>
-          <Badge tone="brand" label={`${completeCount} of ${flow.states.length}`} />
-          {headerAction}
-        </>
-      }
-    >
-      <ProgressBar
-        label="Items done"
-        fraction={completeCount / flow.states.length}
-        className="mx-page mb-3"
-      />
+    <TaskFrame task={draft.task} headerAction={headerAction}>
+      <View className="mx-page -mt-1 mb-2 flex-row items-center gap-3">
+        <ProgressBar
+          label="Items done"
+          fraction={completeCount / states.length}
+          className="flex-1"
+        />
+        <Badge tone="brand" label={`${completeCount} of ${states.length}`} />
+      </View>
       <RunItemList
         flow={flow}
         header={<RunIntroduction flow={flow} warning={warning} />}
-        footer={<ExtraFiles flow={flow} />}
+        footer={
+          <>
+            <ExtraFiles files={draft.extraFiles} updateDraft={flow.updateDraft} />
+            {canDiscard && <DiscardDraftButton draft={draft} />}
+          </>
+        }
       />
       <RunFooter flow={flow} />
     </TaskFrame>

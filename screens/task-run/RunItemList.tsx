@@ -1,54 +1,41 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RowFrame } from '../../components/lists/RowGroup';
 import { SIZES } from '../../theme/tokens';
 import { hasEditor, ItemEditor } from './ItemEditor';
-import { ItemRow } from './ItemRow';
+import { ItemRow, type ItemRowProps } from './ItemRow';
 import type { ItemState } from './run-progress';
+import { useFocusScroll } from './useFocusScroll';
 import type { RunFlow } from './useRunFlow';
 
 const CONTENT_STYLE = { paddingHorizontal: SIZES.page, paddingBottom: SIZES.page };
 
-/** Scrolls as little as possible, so that the instructions stay visible where they fit. */
-function scrollItemIntoView(list: FlashListRef<ItemState>, index: number, viewportHeight: number) {
-  const layout = list.getLayout(index);
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  if (!layout || index < startIndex || index > endIndex) {
-    void list.scrollToIndex({ index, animated: true });
-    return;
-  }
-  const top = list.getFirstItemOffset() + layout.y;
-  const offset = Math.min(
-    top,
-    Math.max(list.getAbsoluteLastScrollOffset(), top + layout.height - viewportHeight),
+/** Memoized, so that a key press renders only the open card. */
+const FramedItemRow = memo(function FramedItemRow({
+  isFirst,
+  isLast,
+  ...rowProps
+}: ItemRowProps & { isFirst: boolean; isLast: boolean }) {
+  return (
+    <View className={isLast ? 'pb-3' : undefined}>
+      <RowFrame isFirst={isFirst} isLast={isLast}>
+        <ItemRow {...rowProps} />
+      </RowFrame>
+    </View>
   );
-  list.scrollToOffset({ offset, animated: true });
-}
+});
 
-export function RunItemList({
-  flow,
-  header,
-  footer,
-}: {
+interface RunItemListProps {
   flow: RunFlow;
   header: ReactNode;
   footer: ReactNode;
-}) {
-  const { states, focus, focused, hasTriedSubmit } = flow;
-  const listRef = useRef<FlashListRef<ItemState>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
-  // Changes when the keypad or the keyboard opens, which can cover the focused item.
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const editorIndex = focused && hasEditor(focused) ? focused.index : null;
+}
 
-  useEffect(() => {
-    const list = listRef.current;
-    if (!list || !isLoaded || viewportHeight === 0) return;
-    if (focus) scrollItemIntoView(list, focus.index, viewportHeight);
-    // With no item to blame, the blocker is the correction's reason, which is in the header.
-    else if (hasTriedSubmit) list.scrollToTop({ animated: true });
-  }, [focus, hasTriedSubmit, isLoaded, viewportHeight]);
+export function RunItemList({ flow, header, footer }: RunItemListProps) {
+  const { states, focused, hasTriedSubmit, focusItem, skipItem, updateAnswer } = flow;
+  const { listRef, handleLoad, handleLayout } = useFocusScroll(flow);
+  const editorIndex = focused && hasEditor(focused) ? focused.index : null;
 
   function renderItem({ item: state, index }: { item: ItemState; index: number }) {
     if (index === editorIndex)
@@ -57,24 +44,24 @@ export function RunItemList({
           <ItemEditor key={state.item.id} state={state} flow={flow} />
         </View>
       );
-    const isLast = index === states.length - 1 || index + 1 === editorIndex;
     return (
-      <View className={isLast ? 'pb-3' : undefined}>
-        <RowFrame isFirst={index === 0 || index - 1 === editorIndex} isLast={isLast}>
-          <ItemRow state={state} flow={flow} />
-        </RowFrame>
-      </View>
+      <FramedItemRow
+        isFirst={index === 0 || index - 1 === editorIndex}
+        isLast={index === states.length - 1 || index + 1 === editorIndex}
+        unit={flow.draft.unit}
+        {...{ state, hasTriedSubmit, focusItem, skipItem, updateAnswer }}
+      />
     );
   }
 
   return (
-    <View className="flex-1" onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
+    <View className="flex-1" onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         data={states}
         keyExtractor={state => state.item.id}
         renderItem={renderItem}
-        onLoad={() => setIsLoaded(true)}
+        onLoad={handleLoad}
         ListHeaderComponent={<View>{header}</View>}
         ListFooterComponent={<View className="gap-3">{footer}</View>}
         contentContainerStyle={CONTENT_STYLE}

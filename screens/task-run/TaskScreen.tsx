@@ -1,5 +1,5 @@
 import { canManage, getTaskStatus, isTaskOpen, type TaskDetail } from '@sidetowel/shared';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useRouteParams } from '../../hooks/useNavigation';
@@ -7,7 +7,8 @@ import { useNow } from '../../hooks/useNow';
 import { useServices, useSessionServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useUser } from '../../hooks/useUser';
-import { convertDraftUnit, createDraft } from '../../services/drafts/run-draft';
+import { convertDraftUnit, createDraft, type RunDraft } from '../../services/drafts/run-draft';
+import type { QueuedRun } from '../../services/sync/queued-run';
 import { RunRecordView } from '../run-record/RunRecordView';
 import { ReassignButton } from './ReassignButton';
 import { RunForm } from './RunForm';
@@ -16,28 +17,33 @@ import { TaskPreview } from './TaskPreview';
 
 function getWarning(task: TaskDetail, now: number): string | null {
   if (task.completedAt)
-    return `${task.completedByName} has already done this. If you submit, yours is kept as a second entry.`;
+    return `${task.completedByName} has just done this. If you submit, yours is kept as a second entry.`;
   return getTaskStatus(task, now) === 'missed'
     ? 'This task was missed. You can still record it, and it stays missed.'
     : null;
 }
 
+/** The run whose record replaces the form. The user's own unsent run takes precedence. */
+function findRecordedRunId(task: TaskDetail, queuedRun?: QueuedRun): string | null {
+  if (queuedRun && queuedRun.syncState !== 'synced') return queuedRun.run.id;
+  return task.runId ?? (queuedRun?.receipt?.outcome === 'after_miss' ? queuedRun.run.id : null);
+}
+
 export function TaskScreen() {
   const { taskId } = useRouteParams<'Task'>();
+  // Navigating to this route while it is open changes its params without remounting it.
+  return <TaskContent key={taskId} taskId={taskId} />;
+}
+
+function TaskContent({ taskId }: { taskId: string }) {
   const now = useNow();
   const user = useUser();
   const { device } = useServices();
   const { drafts } = useSessionServices();
   const { task: taskWithQueue, query } = useTask(taskId);
   const [runId] = useState(() => device.createUuid());
-  const [savedDraft] = useState(() => drafts.findDraft(taskId));
-  // Once the user has entered something, a coworker's run or a template edit must not replace the form.
-  const [editedVersion, setEditedVersion] = useState(savedDraft?.task.templateVersion);
-  const currentVersion = taskWithQueue?.templateVersion;
-  const markEdited = useCallback(
-    () => setEditedVersion(version => version ?? currentVersion),
-    [currentVersion],
-  );
+  // Set at the first edit. From then on, a coworker's run or a template edit keeps the form open.
+  const [pinnedDraft, setPinnedDraft] = useState<RunDraft>();
 
   if (!taskWithQueue)
     return (
@@ -47,13 +53,11 @@ export function TaskScreen() {
     );
 
   const { queuedRun, ...task } = taskWithQueue;
-  const isEdited = editedVersion !== undefined;
-  const recordedRunId =
-    queuedRun && queuedRun.syncState !== 'synced' ? queuedRun.run.id : task.runId;
-  if (recordedRunId && !isEdited) return <RunRecordView runId={recordedRunId} task={task} />;
+  const recordedRunId = findRecordedRunId(task, queuedRun);
+  if (recordedRunId && !pinnedDraft) return <RunRecordView runId={recordedRunId} task={task} />;
 
   const headerAction = canManage(user) && <ReassignButton task={task} />;
-  if (!isTaskOpen(task, now) && !isEdited) {
+  if (!isTaskOpen(task, now) && !pinnedDraft) {
     return (
       <TaskFrame task={task} headerAction={headerAction}>
         <TaskPreview task={task} now={now} />
@@ -61,16 +65,19 @@ export function TaskScreen() {
     );
   }
 
-  const draft = savedDraft
-    ? convertDraftUnit(savedDraft, user.tempUnit)
-    : createDraft(runId, task, user.tempUnit);
+  const draft =
+    pinnedDraft ??
+    convertDraftUnit(
+      drafts.findDraft(taskId) ?? createDraft(runId, task, user.tempUnit),
+      user.tempUnit,
+    );
   return (
     <RunForm
-      key={editedVersion ?? task.templateVersion}
+      key={draft.task.templateVersion}
       initialDraft={draft}
       warning={recordedRunId === draft.runId ? null : getWarning(task, now)}
       headerAction={headerAction}
-      onEdited={markEdited}
+      onEdited={() => setPinnedDraft(draft)}
     />
   );
 }

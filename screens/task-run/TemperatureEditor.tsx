@@ -1,4 +1,9 @@
-import { findLimitViolation, formatLimitViolation, parseTemperature } from '@sidetowel/shared';
+import {
+  findLimitViolation,
+  formatLimitViolation,
+  formatTemperature,
+  parseTemperature,
+} from '@sidetowel/shared';
 import { Pressable, TextInput, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import type { BadgeProps } from '../../components/Badge';
@@ -72,6 +77,7 @@ export function TemperatureEditor({ state, flow }: ItemEditorProps) {
   const parsed = parseTemperature(answer.text, unit, item);
   const reading = flow.isReadingSettled && parsed.kind === 'valid' ? parsed.fahrenheit : null;
   const violation = reading === null ? null : findLimitViolation(reading, item);
+  const previousReading = flow.previousReadings?.[item.id];
   const showsError =
     error?.field === 'value' && flow.isReadingSettled && (state.isAnswered || flow.hasTriedSubmit);
 
@@ -86,7 +92,12 @@ export function TemperatureEditor({ state, flow }: ItemEditorProps) {
   }
 
   return (
-    <ItemCard label={item.label} badge={getBadge()}>
+    <ItemCard state={state} badge={getBadge()}>
+      {previousReading !== undefined && (
+        <Typography variant="caption" color="steel">
+          Recorded as {formatTemperature(previousReading, unit)}
+        </Typography>
+      )}
       <View className="flex-row items-center">
         <ReadingInput state={state} flow={flow} isOutOfRange={violation !== null} />
         {item.required && !state.isAnswered && (
@@ -115,7 +126,7 @@ export function TemperatureEditor({ state, flow }: ItemEditorProps) {
           suggestions={listCorrectiveActions(violation)}
           value={answer.correctiveNote}
           onChange={correctiveNote => flow.updateAnswer(item.id, { correctiveNote })}
-          onFocus={() => flow.setKeypadOpen(false)}
+          onFocus={flow.focusNote}
         />
       )}
     </ItemCard>

@@ -13,21 +13,34 @@ export interface ItemState {
   answer: DraftAnswer;
   isAnswered: boolean;
   error: AnswerError | null;
+  /** Shown until the answer changes. It does not block Submit. */
+  serverError?: string;
 }
 
 const MAX_QUOTED_LABEL_LENGTH = 32;
 
-export function listItemStates({ task, answers, unit }: RunDraft): ItemState[] {
-  return task.items.map((item, index) => {
-    const answer = answers[item.id] ?? BLANK_ANSWER;
-    return {
-      index,
-      item,
-      answer,
-      isAnswered: isAnswered(answer),
-      error: findDraftAnswerError(item, answer, unit),
-    };
-  });
+/** The returned selector keeps an item's state object for as long as its answer is unchanged. */
+export function createItemStateSelector(
+  { task, unit }: RunDraft,
+  serverErrors: Record<string, string> = {},
+) {
+  let states: ItemState[] = [];
+  return (answers: RunDraft['answers']): ItemState[] => {
+    states = task.items.map((item, index) => {
+      const previous = states[index];
+      const answer = answers[item.id] ?? BLANK_ANSWER;
+      if (previous?.answer === answer) return previous;
+      return {
+        index,
+        item,
+        answer,
+        isAnswered: isAnswered(answer),
+        error: findDraftAnswerError(item, answer, unit),
+        serverError: previous ? undefined : serverErrors[item.id],
+      };
+    });
+    return states;
+  };
 }
 
 export function isComplete(state: ItemState): boolean {

@@ -1,14 +1,7 @@
 import { useFormik } from 'formik';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useServices, useSessionServices } from '../../hooks/useServices';
-import {
-  BLANK_ANSWER,
-  listDraftFiles,
-  toRunSubmission,
-  type DraftAnswer,
-  type RunDraft,
-} from '../../services/drafts/run-draft';
-import { deleteLocalFiles } from '../../services/local-file';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useSessionServices } from '../../hooks/useServices';
+import { BLANK_ANSWER, type DraftAnswer, type RunDraft } from '../../services/drafts/run-draft';
 
 export interface DraftFormOptions {
   initialDraft: RunDraft;
@@ -18,6 +11,9 @@ export interface DraftFormOptions {
   onSubmitted(): void;
 }
 
+/** Formik deep-clones its initial values on every render, so the task's items stay out of them. */
+type DraftValues = Pick<RunDraft, 'answers' | 'extraFiles' | 'reason'>;
+
 /** The run form's values. Every change is saved as a draft, and submitting writes to the queue. */
 export function useDraftForm({
   initialDraft,
@@ -25,63 +21,58 @@ export function useDraftForm({
   onEdited,
   onSubmitted,
 }: DraftFormOptions) {
-  const { device } = useServices();
-  const { drafts, syncEngine } = useSessionServices();
+  const session = useSessionServices();
+  const [{ answers, extraFiles, reason, ...fixedFields }] = useState(initialDraft);
   const [hasStorageError, setHasStorageError] = useState(false);
   const isSubmittedRef = useRef(false);
 
-  const { values, setValues, submitForm } = useFormik<RunDraft>({
-    initialValues: initialDraft,
+  const { values, setValues, submitForm } = useFormik<DraftValues>({
+    initialValues: { answers, extraFiles, reason },
     validateOnChange: false,
-    async onSubmit(draft) {
+    async onSubmit(submittedValues) {
       if (isSubmittedRef.current) return;
       isSubmittedRef.current = true;
       onEdited?.();
-      try {
-        await syncEngine.enqueueRun(
-          toRunSubmission(draft, originalSubmittedAt ?? new Date().toISOString()),
-        );
-      } catch {
-        isSubmittedRef.current = false;
-        setHasStorageError(true);
-        return;
-      }
-      void drafts.deleteDraft(draft);
-      onSubmitted();
+      const submittedAt = originalSubmittedAt ?? new Date().toISOString();
+      await session
+        .submitDraft({ ...fixedFields, ...submittedValues }, submittedAt)
+        .then(onSubmitted, () => {
+          isSubmittedRef.current = false;
+          setHasStorageError(true);
+        });
     },
   });
+  const draft: RunDraft = { ...fixedFields, ...values };
 
-  const savedDraftRef = useRef(values);
-  useEffect(() => {
-    const previous = savedDraftRef.current;
-    if (values === previous || originalSubmittedAt || isSubmittedRef.current) return;
-    savedDraftRef.current = values;
+  const saveDraft = useEffectEvent(() => {
+    if (originalSubmittedAt || isSubmittedRef.current) return;
     onEdited?.();
-    const keptIds = listDraftFiles(values).map(file => file.id);
-    const removedFiles = listDraftFiles(previous).filter(file => !keptIds.includes(file.id));
-    drafts.saveDraft(values).then(
-      () => {
-        setHasStorageError(false);
-        return deleteLocalFiles(device.files, removedFiles);
-      },
+    session.drafts.saveDraft(draft).then(
+      () => setHasStorageError(false),
       () => setHasStorageError(true),
     );
-  }, [values, drafts, device, originalSubmittedAt, onEdited]);
+  });
+  const [initialValues] = useState(values);
+  useEffect(() => {
+    if (values !== initialValues) saveDraft();
+  }, [values, initialValues]);
 
-  const updateDraft = (changes: Partial<RunDraft>) =>
-    void setValues(draft => ({ ...draft, ...changes }));
+  const updateDraft = useCallback(
+    (changes: Partial<DraftValues>) => void setValues(current => ({ ...current, ...changes })),
+    [setValues],
+  );
 
   const updateAnswer = useCallback(
     (itemId: string, changes: Partial<DraftAnswer>) =>
-      void setValues(draft => ({
-        ...draft,
+      void setValues(current => ({
+        ...current,
         answers: {
-          ...draft.answers,
-          [itemId]: { ...(draft.answers[itemId] ?? BLANK_ANSWER), ...changes },
+          ...current.answers,
+          [itemId]: { ...(current.answers[itemId] ?? BLANK_ANSWER), ...changes },
         },
       })),
     [setValues],
   );
 
-  return { draft: values, updateDraft, updateAnswer, submitDraft: submitForm, hasStorageError };
+  return { draft, updateDraft, updateAnswer, submitDraft: submitForm, hasStorageError };
 }

@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
+import { useCachedLocations } from '../../hooks/useCachedSchedules';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../store/api';
 import { useGetScheduleQuery, useGetScheduleRevisionQuery } from '../../store/endpoints/tasks';
-
-/** A user with more locations than this has only the selected one cached for offline use. */
-const MAX_CACHED_LOCATIONS = 5;
 
 const SELECTED_POLL_INTERVAL_MS = 10_000;
 const UNSELECTED_POLL_INTERVAL_MS = 60_000;
@@ -30,7 +28,9 @@ function LocationScheduleSync({
     !poll.isError &&
     (poll.startedTimeStamp ?? 0) > (schedule.startedTimeStamp ?? Infinity);
   const isOutdated =
-    isPollNewer && !schedule.isFetching && poll.data?.revision !== schedule.data?.revision;
+    isPollNewer &&
+    !schedule.isFetching &&
+    (schedule.isError || poll.data?.revision !== schedule.data?.revision);
 
   useEffect(() => {
     if (isOutdated) dispatch(api.util.invalidateTags(['Task', 'Run']));
@@ -41,14 +41,12 @@ function LocationScheduleSync({
 
 /** Keeps schedules cached for offline use, and refreshes them when a coworker changes a task. */
 export function ScheduleSync() {
-  const { locations, selectedLocation } = useLocations();
-  return locations
-    .filter(location => location === selectedLocation || locations.length <= MAX_CACHED_LOCATIONS)
-    .map(location => (
-      <LocationScheduleSync
-        key={location.id}
-        locationId={location.id}
-        isSelected={location === selectedLocation}
-      />
-    ));
+  const { selectedLocation } = useLocations();
+  return useCachedLocations().map(({ id }) => (
+    <LocationScheduleSync
+      key={id}
+      locationId={id}
+      isSelected={!selectedLocation || id === selectedLocation.id}
+    />
+  ));
 }

@@ -34,7 +34,8 @@ export class DraftStore {
   async loadDrafts(queuedRunIds: string[]): Promise<void> {
     for (const { draft, savedAtMs } of await this.store.readRecords()) {
       if (queuedRunIds.includes(draft.runId)) await this.deleteSubmittedDraft(draft);
-      else if (Date.now() - savedAtMs > DRAFT_RETENTION_MS) await ignoreFailure(this.discardDraft(draft));
+      else if (Date.now() - savedAtMs > DRAFT_RETENTION_MS)
+        await ignoreFailure(this.discardDraft(draft));
       else this.drafts.set(getDraftId(draft), draft);
     }
   }

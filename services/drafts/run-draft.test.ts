@@ -7,7 +7,11 @@ const SUBMITTED_AT = '2027-03-01T14:00:00.000Z';
 test.each([
   ['a blank reading is no answer, not zero', { text: ' ' }, null],
   ['zero is a reading', { text: '0' }, { value: 0 }],
-  ['an out-of-range reading keeps its note', { text: '45', correctiveNote: 'Moved' }, { value: 45, correctiveNote: 'Moved' }],
+  [
+    'an out-of-range reading keeps its note',
+    { text: '45', correctiveNote: 'Moved' },
+    { value: 45, correctiveNote: 'Moved' },
+  ],
   ['a corrected typo drops its note', { text: '38', correctiveNote: 'Moved' }, { value: 38 }],
   ['a skip replaces the reading', { text: '38', skipReason: 'Broken' }, { skipReason: 'Broken' }],
 ])('in a submission, %s', (_, fields, expected) => {
@@ -19,7 +23,10 @@ test.each([
 
 test('a queued run turns back into the draft that it came from', async () => {
   const device = createMemoryDevice();
-  const draft = { ...buildDraft(await importPhoto(device)), extraFiles: [await importPhoto(device)] };
+  const draft = {
+    ...buildDraft(await importPhoto(device)),
+    extraFiles: [await importPhoto(device)],
+  };
   expect(fromRunSubmission(toRunSubmission(draft, SUBMITTED_AT), 'F')).toEqual(draft);
 });
 

@@ -7,11 +7,20 @@ const draft = setDraftAnswer(buildDraft(), 0, { text: '45', correctiveNote: 'Mov
 const { task } = draft;
 
 function applyRun({ serverTask = task, submittedAt = task.dueAt, receipt = null } = {}) {
-  return applyQueue(serverTask, [{ ...toRunSubmission(draft, submittedAt), receipt }], FAKE_USERS.staff);
+  return applyQueue(
+    serverTask,
+    [{ ...toRunSubmission(draft, submittedAt), receipt }],
+    FAKE_USERS.staff,
+  );
 }
 
 test('a queued run makes its task done, with its author and result', () => {
-  expect(applyRun()).toMatchObject({ completedAt: task.dueAt, completedByName: 'Sam Staff', reading: 45, outOfRange: true });
+  expect(applyRun()).toMatchObject({
+    completedAt: task.dueAt,
+    completedByName: 'Sam Staff',
+    reading: 45,
+    outOfRange: true,
+  });
 });
 
 test('an acknowledged run keeps its task done in a stale list', () => {

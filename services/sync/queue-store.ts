@@ -47,7 +47,10 @@ export class QueueStore {
     void deleteLocalFiles(this.device.files, removedFiles);
   }
 
-  async updateRecord(runId: string, getChanges: (record: QueueRecord) => Partial<QueueRecord>): Promise<void> {
+  async updateRecord(
+    runId: string,
+    getChanges: (record: QueueRecord) => Partial<QueueRecord>,
+  ): Promise<void> {
     const record = this.records.get(runId);
     if (!record) return;
     const updated = { ...record, ...getChanges(record) };
@@ -67,7 +70,8 @@ export class QueueStore {
   deleteExpiredRecords(nowMs: number): void {
     for (const record of this.records.values()) {
       const ageMs = nowMs - (record.receipt?.acknowledgedAtMs ?? nowMs);
-      if (isSynced(record) && ageMs > SYNCED_RETENTION_MS) void ignoreFailure(this.deleteRecord(record.run.id));
+      if (isSynced(record) && ageMs > SYNCED_RETENTION_MS)
+        void ignoreFailure(this.deleteRecord(record.run.id));
     }
   }
 }

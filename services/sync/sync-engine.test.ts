@@ -20,7 +20,14 @@ const listSyncStates = () => queue.map(run => run.syncState);
 async function startEngine({ id } = staff) {
   engine?.stop();
   const onChange = runs => (queue = runs);
-  engine = new SyncEngine({ authorId: id, token: id, client, device, clock: systemClock, onChange });
+  engine = new SyncEngine({
+    authorId: id,
+    token: id,
+    client,
+    device,
+    clock: systemClock,
+    onChange,
+  });
   await engine.start();
   await advanceTime();
 }
@@ -98,7 +105,9 @@ describe('retries', () => {
     const startMs = Date.now();
     await enqueueRun();
     await advanceTime(HOUR_MS);
-    const elapsedSeconds = api.requests.map(({ body }) => (Date.parse(body.sentAt) - startMs) / 1000);
+    const elapsedSeconds = api.requests.map(
+      ({ body }) => (Date.parse(body.sentAt) - startMs) / 1000,
+    );
     expect(elapsedSeconds).toEqual([0, 1, 3, 7, 15, 31]);
   });
 
@@ -220,7 +229,9 @@ describe('photos', () => {
     const draft = buildDraft(await importPhoto(device));
     device.storedFiles.clear();
     await enqueueRun(draft);
-    expect(queue).toMatchObject([{ syncState: 'refused', errorMessage: 'The file is no longer on this phone' }]);
+    expect(queue).toMatchObject([
+      { syncState: 'refused', errorMessage: 'The file is no longer on this phone' },
+    ]);
   });
 });
 

@@ -5,8 +5,14 @@ import { API_PATHS } from '../api-paths';
 import type { Device, Unsubscribe } from '../device';
 import { QueueStore } from './queue-store';
 import type { QueuedRun, RunSubmission } from './queued-run';
-import { RetryTracker, type SyncClock } from './retry-tracker';
-import { listPendingRequests, selectNextRequests, toQueuedRun, type SyncRequest } from './sync-requests';
+import { RetryTracker } from './retry-tracker';
+import type { SyncClock } from './sync-clock';
+import {
+  listPendingRequests,
+  selectNextRequests,
+  toQueuedRun,
+  type SyncRequest,
+} from './sync-requests';
 
 export interface SyncEngineOptions {
   authorId: string;
@@ -96,7 +102,9 @@ export class SyncEngine {
   private handleChange(): void {
     if (this.isStopped) return;
     this.queue.deleteExpiredRecords(this.options.clock.now());
-    this.options.onChange(this.queue.listRecords().map(record => toQueuedRun(record, this.retries)));
+    this.options.onChange(
+      this.queue.listRecords().map(record => toQueuedRun(record, this.retries)),
+    );
     this.startRequests();
   }
 
@@ -123,11 +131,16 @@ export class SyncEngine {
    * `signal` aborts a run's request, so that a reconnect does not wait for a dead socket to time
    * out. An upload is not aborted, because it can survive a brief loss of signal.
    */
-  private async sendRequest({ id, record: { run }, file }: SyncRequest, signal: AbortSignal): Promise<void> {
+  private async sendRequest(
+    { id, record: { run }, file }: SyncRequest,
+    signal: AbortSignal,
+  ): Promise<void> {
     const { client, clock, token } = this.options;
     if (file) {
       await client.uploadFile(file, { token });
-      return this.updateRecord(run.id, record => ({ uploadedFileIds: [...record.uploadedFileIds, id] }));
+      return this.updateRecord(run.id, record => ({
+        uploadedFileIds: [...record.uploadedFileIds, id],
+      }));
     }
     const { outcome } = await client.sendRequest<Run>({
       method: 'POST',
@@ -146,7 +159,9 @@ export class SyncEngine {
     if (error.status === 401) return this.stop();
     if (isTransientError(error)) return this.retries.recordFailure(id, error.message);
     this.retries.reset([id]);
-    await this.updateRecord(record.run.id, ({ refusals }) => ({ refusals: { ...refusals, [id]: error } }));
+    await this.updateRecord(record.run.id, ({ refusals }) => ({
+      refusals: { ...refusals, [id]: error },
+    }));
   }
 
   private async updateRecord(...update: Parameters<QueueStore['updateRecord']>): Promise<void> {

@@ -1,42 +1,24 @@
-import {
-  TASK_GROUPS,
-  type AssignTaskInput,
-  type LocationSchedule,
-  type Page,
-  type RunRecord,
-  type ScheduleRevision,
-  type Task,
-  type TaskDetail,
-  type TaskFilters,
-  type TaskGroup,
-  type TaskGroupCounts,
+import type {
+  AssignTaskInput,
+  LocationSchedule,
+  Page,
+  RunRecord,
+  ScheduleRevision,
+  Task,
+  TaskDetail,
+  TaskFilters,
+  TaskGroup,
+  TaskGroupCounts,
 } from '@sidetowel/shared';
 import { API_PATHS } from '../../services/api-paths';
 import { api } from '../api';
+import { findNextGroup, getGroupOrder, type TaskGroupPage } from '../task-group-pages';
 
-/** Where a paged task list continues. It pages through each non-empty group in display order. */
+/** Where a paged task list continues. */
 interface GroupCursor {
   counts: TaskGroupCounts;
   group: TaskGroup;
   cursor: string | null;
-}
-
-export interface TaskGroupPage {
-  counts: TaskGroupCounts;
-  /** Undefined when no task matches. */
-  group?: TaskGroup;
-  items: Task[];
-  nextCursor: string | null;
-}
-
-function findNextGroup(counts: TaskGroupCounts, previous?: TaskGroup): TaskGroup | undefined {
-  const startIndex = previous ? TASK_GROUPS.indexOf(previous) + 1 : 0;
-  return TASK_GROUPS.slice(startIndex).find(group => counts[group] > 0);
-}
-
-/** Finished work lists the newest first; work still to do lists the soonest first. */
-export function getGroupOrder(group: TaskGroup): 'asc' | 'desc' {
-  return group === 'done' || group === 'missed' ? 'desc' : 'asc';
 }
 
 export const tasksApi = api.injectEndpoints({
@@ -51,8 +33,8 @@ export const tasksApi = api.injectEndpoints({
     listTasksByGroup: build.infiniteQuery<TaskGroupPage, TaskFilters, GroupCursor | null>({
       infiniteQueryOptions: {
         initialPageParam: null,
-        getNextPageParam: ({ counts, group, nextCursor }) => {
-          const nextGroup = nextCursor ? group : findNextGroup(counts, group);
+        getNextPageParam: ({ counts, group, nextCursor }, _pages, _param, _params, filters) => {
+          const nextGroup = nextCursor ? group : findNextGroup(filters, counts, group);
           return nextGroup && { counts, group: nextGroup, cursor: nextCursor };
         },
       },
@@ -62,7 +44,7 @@ export const tasksApi = api.injectEndpoints({
           : await sendRequest({ url: API_PATHS.taskCounts, params: filters });
         if (countsResult.error) return { error: countsResult.error };
         const counts = countsResult.data as TaskGroupCounts;
-        const group = pageParam?.group ?? findNextGroup(counts);
+        const group = pageParam?.group ?? findNextGroup(filters, counts);
         if (!group) return { data: { counts, items: [], nextCursor: null } };
 
         const params = {

@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@sidetowel/shared';
 import {
   createImage,
+  createLocation,
   createOrganization,
   createTask,
+  createTemplate,
   getTask,
   PDF_BYTES,
   submitRun,
+  uploadFile,
 } from '../support/factories';
 import { expect, test } from '../support/journey';
 
@@ -158,6 +162,8 @@ test('a manager reopens a done task into a correcting run', async ({ app }) => {
   await submitRun(staff, await createTask(owner, location));
   await openTask(app, manager, 'Sam Staff');
   await app.press('Reopen to correct');
+  await expect(app.getText('Recorded as 38 °F')).toBeVisible();
+  await expect(app.getField('Walk-in cooler, °F')).toHaveValue('');
   await app.getField('Reason for the correction').fill('Misread the probe');
   await app.openRow('Walk-in cooler');
   await app.pressKeys('36');
@@ -199,4 +205,37 @@ test('an open list moves a task to Overdue by itself', async ({ app, context }) 
   await app.advanceClocks(4 * HOUR_MS);
 
   await expect(app.getRow('3 h late')).toBeVisible();
+});
+
+test('an open record shows a photo once it is received', async ({ app }) => {
+  const id = randomUUID();
+  const task = await createTask(owner, location, { items: [{ label: 'Display', type: 'photo' }] });
+  await submitRun(staff, task, { answers: [{ itemId: task.items[0].id, attachmentId: id }] });
+  await openTask(app, manager, 'Sam Staff');
+  await expect(app.getText('Photo not received yet')).toBeVisible();
+  await uploadFile(staff, await createImage().toBuffer(), { id });
+  await app.advanceClocks(15_000);
+
+  await expect(app.getButton('Open Display')).toBeVisible();
+});
+
+test('"All locations" pages through every group when there are many locations', async ({
+  app,
+  page,
+}) => {
+  const locationIds = [location.id];
+  while (locationIds.length < 8)
+    locationIds.push((await createLocation(owner, { name: `Store ${locationIds.length}` })).id);
+  await createTemplate(owner, locationIds);
+  await app.open(owner);
+  await app.openTab('Tasks');
+  const getSectionTitle = name => app.getByRole('heading', name).locator('..');
+  await expect(getSectionTitle('Due today')).toHaveText('Due today8');
+  await expect(getSectionTitle('Upcoming 7 days')).toHaveText('Upcoming 7 days56');
+
+  await app.getRow(TITLE).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await app.getRow('Mar 14').count()).toBe(8);
+  }).toPass();
 });

@@ -1,7 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AppState, Modal } from 'react-native';
 import { App } from '../../App';
 import { FakeApi } from '../../dev/fake-api/fake-api';
+import { FAULTS } from '../../dev/fake-api/faults';
 import { buildTask, FAKE_USERS } from '../../dev/fake-api/seed-tables';
+import { ListenerSet } from '../../services/listener-set';
 import { SESSION_STORAGE_KEY } from '../../store/session-slice';
 import { createMemoryDevice } from './memory-device';
 
@@ -30,9 +33,30 @@ async function fillField(label, text) {
   await advanceTime();
 }
 
+async function pressKeys(keys) {
+  for (const key of keys) await press(KEY_LABELS[key] ?? key);
+}
+
+async function submitReading(keys) {
+  await pressKeys(keys);
+  await press('Submit');
+}
+
+/** Presses a button that closes the open sheet, and sends the event with which iOS confirms that. */
+async function pressInSheet(name) {
+  const sheet = screen.UNSAFE_getAllByType(Modal).find(modal => modal.props.visible);
+  fireEvent.press(within(sheet).getByRole('button', { name }));
+  act(() => sheet.props.onDismiss());
+  await advanceTime();
+}
+
 function createScreenDriver() {
   const api = new FakeApi();
   const device = createMemoryDevice();
+  const appStateListeners = new ListenerSet();
+  AppState.addEventListener.mockImplementation((_type, listener) => ({
+    remove: appStateListeners.subscribe(listener),
+  }));
 
   async function launch() {
     render(<App apiUrl="http://api.test" device={device} httpAdapter={api.adapter} />);
@@ -56,6 +80,9 @@ function createScreenDriver() {
     device,
     advanceTime,
     press,
+    pressKeys,
+    pressInSheet,
+    submitReading,
     fillField,
     launch,
     open,
@@ -81,11 +108,14 @@ function createScreenDriver() {
       await press('Sign in');
     },
 
-    async pressKeys(keys) {
-      for (const key of keys) await press(KEY_LABELS[key] ?? key);
+    async changeAppState(state) {
+      act(() => appStateListeners.notify(state));
+      await advanceTime();
     },
 
     async setOnline(isOnline) {
+      if (isOnline) api.clearFaults();
+      else api.setFault(FAULTS.networkError);
       act(() => device.setOnline(isOnline));
       await advanceTime();
     },

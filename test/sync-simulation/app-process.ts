@@ -16,10 +16,20 @@ export class AppProcess {
     this.clock = clock;
     this.device = {
       connectivity,
-      storage: { ...storage, setItem: this.guardWrite(storage.setItem), removeItem: this.guardWrite(storage.removeItem) },
-      files: { ...files, importFile: this.guardWrite(files.importFile), deleteFile: this.guardWrite(files.deleteFile) },
+      storage: {
+        ...storage,
+        setItem: this.guardWrite(storage.setItem),
+        removeItem: this.guardWrite(storage.removeItem),
+      },
+      files: {
+        ...files,
+        importFile: this.guardWrite(files.importFile),
+        deleteFile: this.guardWrite(files.deleteFile),
+      },
     };
-    this.client = new ApiClient(apiUrl, this.device, config => (this.isKilled ? hangForever() : network.sendRequest(config)));
+    this.client = new ApiClient(apiUrl, this.device, config =>
+      this.isKilled ? Promise.reject(new Error('Killed')) : network.sendRequest(config),
+    );
     this.client.sessionRejections.subscribe(() => (this.isSessionRejected = true));
   }
 

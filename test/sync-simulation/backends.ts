@@ -5,7 +5,13 @@ import { IsNull, Not } from 'typeorm';
 import { FakeApi } from '../../dev/fake-api/fake-api';
 import { buildItem, buildTask, FAKE_USERS } from '../../dev/fake-api/seed-tables';
 import { requireBody } from '../support/api-client';
-import { createImage, createOrganization, createTask, getTask, updateTemplate } from '../support/factories';
+import {
+  createImage,
+  createOrganization,
+  createTask,
+  getTask,
+  updateTemplate,
+} from '../support/factories';
 import { listRunAttachmentIds } from '@sidetowel/shared';
 
 export const TASK_COUNT = 2;
@@ -27,13 +33,18 @@ function describeStoredRun({ authorId, answers }, receivedFiles) {
     authorId,
     entry: answers[ITEM_INDEXES.entry].value,
     reading: answers[ITEM_INDEXES.reading].value,
-    fileIds: receivedFiles.filter(file => file.uploaderId === authorId).map(file => file.id).sort(),
+    fileIds: receivedFiles
+      .filter(file => file.uploaderId === authorId)
+      .map(file => file.id)
+      .sort(),
   };
 }
 
 export function createFakeBackend() {
   const { adapter, tables } = new FakeApi();
-  const tasks = Array.from({ length: TASK_COUNT }, () => buildTask({ items: ITEMS.map(buildItem) }));
+  const tasks = Array.from({ length: TASK_COUNT }, () =>
+    buildTask({ items: ITEMS.map(buildItem) }),
+  );
   return {
     apiUrl: 'http://api.test',
     adapter,
@@ -44,11 +55,18 @@ export function createFakeBackend() {
     /** The stand-in validates no run, so only the real server can refuse one after a change. */
     changeTemplate(taskIndex) {
       const task = tasks[taskIndex];
-      tasks[taskIndex] = { ...task, templateVersion: task.templateVersion + 1, items: lowerLimit(task.items) };
+      tasks[taskIndex] = {
+        ...task,
+        templateVersion: task.templateVersion + 1,
+        items: lowerLimit(task.items),
+      };
     },
     listStoredRuns: () =>
       tables['task-runs'].map(run =>
-        describeStoredRun(run, tables.attachments.filter(file => listRunAttachmentIds(run).includes(file.id))),
+        describeStoredRun(
+          run,
+          tables.attachments.filter(file => listRunAttachmentIds(run).includes(file.id)),
+        ),
       ),
   };
 }
@@ -69,13 +87,25 @@ export async function createServerBackend(server) {
       const { id, templateId, items } = tasks[taskIndex];
       const template = await requireBody(owner.get(`/templates/${templateId}`));
       const isEdit = change === 'edit';
-      await updateTemplate(owner, template, isEdit ? { items: lowerLimit(items), archived: false } : { archived: true });
+      await updateTemplate(
+        owner,
+        template,
+        isEdit ? { items: lowerLimit(items), archived: false } : { archived: true },
+      );
       if (isEdit) tasks[taskIndex] = await getTask(owner, id);
     },
     async listStoredRuns() {
       const runs = await server.database.findBy(TaskRunEntity, { orgId });
-      const files = await server.database.findBy(AttachmentEntity, { orgId, storageKey: Not(IsNull()) });
-      return runs.map(run => describeStoredRun(run, files.filter(file => file.ownerId === run.id)));
+      const files = await server.database.findBy(AttachmentEntity, {
+        orgId,
+        storageKey: Not(IsNull()),
+      });
+      return runs.map(run =>
+        describeStoredRun(
+          run,
+          files.filter(file => file.ownerId === run.id),
+        ),
+      );
     },
   };
 }

@@ -10,11 +10,12 @@ export class ManualNetwork {
   }
 
   sendRequest({ signal, ...config }) {
+    let abort;
     return new Promise((resolve, reject) => {
-      const abort = () => reject(new AxiosError('Aborted', AxiosError.ECONNABORTED));
-      signal?.addEventListener('abort', abort);
+      abort = () => reject(new AxiosError('Aborted', AxiosError.ECONNABORTED));
+      signal.addEventListener('abort', abort);
       this.pendingRequests.push({ config, resolve, reject, abort });
-    });
+    }).finally(() => signal.removeEventListener('abort', abort));
   }
 
   /** The client gives up, but the request stays pending and can still reach the server. */
@@ -24,7 +25,10 @@ export class ManualNetwork {
 
   async deliverRequest(index, fault) {
     if (this.pendingRequests.length === 0) return;
-    const [{ config, resolve, reject }] = this.pendingRequests.splice(index % this.pendingRequests.length, 1);
+    const [{ config, resolve, reject }] = this.pendingRequests.splice(
+      index % this.pendingRequests.length,
+      1,
+    );
     await injectFaults(this.serverAdapter, () => fault)(config).then(resolve, reject);
   }
 }

@@ -4,7 +4,13 @@ import { TASK_COUNT } from './backends';
 const taskIndex = fc.nat(TASK_COUNT - 1);
 const requestIndex = fc.nat(3);
 const reading = fc.integer({ min: 30, max: 50 });
-const transientFaultName = fc.constantFrom('lostReply', 'networkError', 'serverError', 'throttled', 'loginPage');
+const transientFaultName = fc.constantFrom(
+  'lostReply',
+  'networkError',
+  'serverError',
+  'throttled',
+  'loginPage',
+);
 
 /** A step is a method name of `Simulation` followed by its arguments. */
 function defineStep(weight, methodName, ...args) {

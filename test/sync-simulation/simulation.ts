@@ -64,7 +64,10 @@ export class Simulation {
     const task = this.backend.tasks[taskIndex];
     const savedDraft = this.process.session.drafts.findDraft(task.id);
     const entry = `${this.getAuthor().id} ${randomUUID()}`;
-    return savedDraft ?? setDraftAnswer(createDraft(randomUUID(), task, 'F'), ITEM_INDEXES.entry, { text: entry });
+    return (
+      savedDraft ??
+      setDraftAnswer(createDraft(randomUUID(), task, 'F'), ITEM_INDEXES.entry, { text: entry })
+    );
   }
 
   getAuthor() {
@@ -85,7 +88,8 @@ export class Simulation {
   takePhoto(taskIndex) {
     const { device, session } = this.process;
     const draft = this.openDraft(taskIndex);
-    const savePhoto = photo => session.drafts.saveDraft(setDraftAnswer(draft, ITEM_INDEXES.photo, { photo }));
+    const savePhoto = photo =>
+      session.drafts.saveDraft(setDraftAnswer(draft, ITEM_INDEXES.photo, { photo }));
     void ignoreFailure(importPhoto(device).then(savePhoto));
   }
 
@@ -103,10 +107,15 @@ export class Simulation {
       entry,
       reading,
       authorId: this.getAuthor().id,
-      fileIds: listDraftFiles(draft).map(file => file.id).sort(),
+      fileIds: listDraftFiles(draft)
+        .map(file => file.id)
+        .sort(),
     };
     this.submittedEntries.add(entry);
-    const submission = this.process.session.submitDraft(draft, new Date(this.clock.now()).toISOString());
+    const submission = this.process.session.submitDraft(
+      draft,
+      new Date(this.clock.now()).toISOString(),
+    );
     void ignoreFailure(submission.then(() => this.acceptedRuns.push(run)));
   }
 

@@ -34,15 +34,19 @@ describe.each([
 ])('against %s, over %d schedules of faults', (_, numRuns, createBackend) => {
   const timeoutMs = 120_000 + numRuns * 5000;
 
-  test('every accepted submit is stored exactly once, under its author, with its photos', async () => {
-    let acceptedCount = 0;
-    await fc.assert(
-      fc.asyncProperty(schedules, async steps => {
-        acceptedCount += await checkSchedule(await createBackend(), steps);
-      }),
-      { seed: SEED, numRuns, unbiased: true },
-    );
-    // An engine that accepted nothing would satisfy the property.
-    expect(acceptedCount).toBeGreaterThan(numRuns);
-  }, timeoutMs);
+  test(
+    'every accepted submit is stored exactly once, under its author, with its photos',
+    async () => {
+      let acceptedCount = 0;
+      await fc.assert(
+        fc.asyncProperty(schedules, async steps => {
+          acceptedCount += await checkSchedule(await createBackend(), steps);
+        }),
+        { seed: SEED, numRuns, unbiased: true },
+      );
+      // An engine that accepted nothing would satisfy the property.
+      expect(acceptedCount).toBeGreaterThan(numRuns);
+    },
+    timeoutMs,
+  );
 });

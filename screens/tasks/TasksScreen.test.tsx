@@ -1,0 +1,77 @@
+import { MINUTE_MS } from '@sidetowel/shared';
+import { screen } from '@testing-library/react-native';
+import { FAULTS } from '../../dev/fake-api/faults';
+import { buildTask, FAKE_USERS } from '../../dev/fake-api/seed-tables';
+import { setUpScreenDriver } from '../../test/support/screen-driver';
+
+const TITLE = 'Walk-in cooler temp';
+
+const app = setUpScreenDriver();
+
+async function restartIntoTaskList() {
+  await app.restart();
+  await app.press('Tasks', 'tab');
+}
+
+test('a slow network shows the cached list with a spinner', async () => {
+  await app.open();
+  app.api.setFault({ type: 'delay', delayMs: 8000 });
+  await restartIntoTaskList();
+  await app.advanceTime(1000);
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Refreshing')).toBeOnTheScreen();
+});
+
+test('"All locations" opens offline for an owner who has never opened it', async () => {
+  await app.open(FAKE_USERS.owner);
+  await app.setOnline(false);
+  await restartIntoTaskList();
+  expect(screen.getAllByText(/^(Downtown|Riverside) · Due/)).toHaveLength(2);
+});
+
+test('the offline banner dates the list from the last poll that confirmed it', async () => {
+  await app.openTaskList();
+  await app.advanceTime(4.5 * MINUTE_MS);
+  await app.setOnline(false);
+  for (let count = 0; count < 3; count += 1) await app.advanceTime(MINUTE_MS);
+  expect(screen.getByText('Offline. Updated 2 min ago.')).toBeOnTheScreen();
+});
+
+test('the banner reports a server that is not answering until it answers again', async () => {
+  await app.open();
+  app.api.setFault(FAULTS.serverError);
+  await restartIntoTaskList();
+  expect(screen.getByText(/Server not answering/)).toBeOnTheScreen();
+  app.api.clearFaults();
+  await app.advanceTime(10_000);
+  expect(screen.queryByText(/Server not answering/)).toBeNull();
+});
+
+test('the Done section lists the latest completion first', async () => {
+  const buildDoneTask = (title, completedAt, dueAt) => buildTask({ title, completedAt, dueAt });
+  app.api.tables.tasks = [
+    buildDoneTask('Finished first', '2027-03-01T12:00:00.000Z', '2027-03-01T20:00:00.000Z'),
+    buildDoneTask('Finished last', '2027-03-01T13:00:00.000Z', '2027-03-01T15:00:00.000Z'),
+  ];
+  await app.openTaskList();
+  expect(screen.getAllByText(/^Finished/)[0]).toHaveTextContent('Finished last');
+});
+
+test('a refresh does not make a queued task look undone', async () => {
+  await app.openTask();
+  app.api.setFault(FAULTS.serverError, '/task-runs');
+  await app.submitReading('38');
+  app.api.tables.tasks[0].title = 'Refreshed title';
+  await app.advanceTime(10_000);
+  expect(screen.getByRole('button', { name: 'Refreshed title' })).toHaveTextContent(
+    /Sam Staff.*Pending sync/,
+  );
+});
+
+test('polls that find no change write nothing to storage', async () => {
+  await app.openTaskList();
+  const setItem = jest.spyOn(app.device.storage, 'setItem');
+  await app.advanceTime(2 * MINUTE_MS);
+  expect(app.api.listRequests('GET', '/me').length).toBeGreaterThan(1);
+  expect(setItem).not.toHaveBeenCalled();
+});
