@@ -42,7 +42,7 @@ export const PHOTO_OPTIONS = { maxSidePx: 1600, quality: 0.7 } as const;
 export interface FileStorage {
   importFile(temporaryUri: string, fileName: string): Promise<void>;
   getUri(fileName: string): Promise<string>;
-  /** Appends the file to a multipart body as the field `file`. */
+  /** Appends the file to a multipart body as the field `file`. Rejects when it does not exist. */
   appendToForm(form: FormData, fileName: string, mime: string): Promise<void>;
   /** Resolves when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;

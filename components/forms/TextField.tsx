@@ -45,9 +45,9 @@ export function TextField({
           onBlur?.(event);
         }}
         className={clsx(
-          'min-w-0 flex-1 py-3 pr-4 font-regular text-body text-iron',
+          'min-w-0 flex-1 py-3 pr-4 font-regular text-iron',
           icon ? 'pl-2.5' : 'pl-4',
-          inputProps.multiline ? 'max-h-48 min-h-24' : 'min-h-target',
+          inputProps.multiline ? 'max-h-48 min-h-24 text-body' : 'min-h-target text-input',
         )}
         {...inputProps}
       />

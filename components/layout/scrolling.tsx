@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type ViewStyle } from 'react-native';
+import { RefreshControl, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors';
 import { SIZES } from '../../theme/tokens';
 import type { QueryResult } from '../QueryFallback';
+import { InputScrollView } from './InputScrollView';
 
 /** The page margin, and enough space below the content to clear the tab bar and home bar. */
 export function useContentPadding(): ViewStyle {
@@ -48,12 +49,11 @@ interface ScrollContentProps {
 /** The scrolling body of a screen that is not a long list. */
 export function ScrollContent({ children, query }: ScrollContentProps) {
   return (
-    <ScrollView
+    <InputScrollView
       contentContainerStyle={useContentPadding()}
       refreshControl={useRefreshControl(query)}
-      keyboardShouldPersistTaps="handled"
     >
       <View className="gap-3">{children}</View>
-    </ScrollView>
+    </InputScrollView>
   );
 }

@@ -48,10 +48,11 @@ export function Sheet({ title, isOpen, onClose, onClosed, children }: SheetProps
       <KeyboardAvoidingView
         behavior="padding"
         className="mt-auto w-full max-w-column shrink self-center"
+        style={{ marginTop: top + SIZES.target }}
       >
         <View
           className="shrink gap-3 rounded-t-sheet bg-linen px-page pt-3"
-          style={{ marginTop: top + SIZES.target, paddingBottom: Math.max(bottom, SIZES.page) }}
+          style={{ paddingBottom: Math.max(bottom, SIZES.page) }}
         >
           <View className="-mb-1 -mr-3 flex-row items-center">
             <Typography variant="heading" role="heading" className="flex-1" numberOfLines={3}>

@@ -58,7 +58,7 @@ export default defineConfig(({ mode }) => ({
   plugins: [createWorkletsPlugin(), react({ jsxImportSource: 'nativewind' })],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: {
-    conditions: ['source', 'module', 'browser', 'development|production'],
+    conditions: ['@sidetowel/source', 'module', 'browser', 'development|production'],
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
   },

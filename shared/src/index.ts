@@ -3,6 +3,7 @@ export * from './common';
 export * from './compliance';
 export * from './documents';
 export * from './equipment';
+export * from './facility';
 export * from './locations';
 export * from './logs';
 export * from './reminders';

@@ -1,2 +1,1 @@
 export * from './equipment';
-export * from '../facility';
