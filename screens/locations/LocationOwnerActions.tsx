@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../hooks/useNavigation';
 import { useSaveLocationMutation } from '../../store/endpoints/locations';
 
 export function LocationOwnerActions({ location: { id, name, archived } }: { location: Location }) {
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const { askConfirmation, showToast } = useFeedback();
   const [saveLocation, { isLoading }] = useSaveLocationMutation();
   const spinner = isLoading ? <Spinner /> : null;
@@ -56,7 +56,8 @@ export function LocationOwnerActions({ location: { id, name, archived } }: { loc
           tone="danger"
           title="Delete location"
           subtitle="Erases its logs and files for good"
-          onPress={() => navigate('DeleteLocation', { locationId: id, name })}
+          // Leaves the form now, so that it does not ask about unsaved changes after the deletion.
+          onPress={() => navigation.replace('DeleteLocation', { locationId: id, name })}
         />
       </RowGroup>
     </>

@@ -8,6 +8,7 @@ import { GroupedList } from '../../components/lists/GroupedList';
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
 import { StatusMessage } from '../../components/StatusMessage';
+import { Typography } from '../../components/Typography';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useUser } from '../../hooks/useUser';
 import { useListLocationsQuery } from '../../store/endpoints/locations';
@@ -23,13 +24,15 @@ function LocationRow({ location }: { location: Location }) {
       icon={location.archived ? ArchiveIcon : StoreIcon}
       tone={location.archived ? 'neutral' : 'brand'}
       title={location.name}
-      subtitle={joinDetails(
-        location.city,
-        getTimeZoneLabel(location.timeZone),
-        closedDayNames.length > 0 && `Closed ${closedDayNames.join(', ')}`,
-      )}
+      subtitle={joinDetails(location.city, getTimeZoneLabel(location.timeZone))}
       onPress={() => navigate('LocationForm', { locationId: location.id })}
-    />
+    >
+      {closedDayNames.length > 0 && (
+        <Typography variant="caption" color="steel">
+          Closed {closedDayNames.join(', ')}
+        </Typography>
+      )}
+    </ListRow>
   );
 }
 

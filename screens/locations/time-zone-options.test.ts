@@ -6,8 +6,8 @@ const listValues = (selected, device) =>
 test("the zones of the phone's country follow the selected zone", () => {
   expect(listValues('Asia/Tokyo', 'Pacific/Auckland').slice(0, 3)).toEqual([
     'Asia/Tokyo',
-    'Pacific/Auckland',
     'Pacific/Chatham',
+    'Pacific/Auckland',
   ]);
 });
 

@@ -24,7 +24,8 @@ export function listTimeZoneOptions(
 ): Option<string>[] {
   const countryCode = findTimeZone(deviceTimeZone)?.countryCode;
   const options = [
-    ...rawTimeZones.filter(zone => zone.countryCode === countryCode),
+    // East to west, which puts the mainland zones of the United States first.
+    ...rawTimeZones.filter(zone => zone.countryCode === countryCode).reverse(),
     ...rawTimeZones.filter(zone => zone.countryCode !== countryCode),
   ].map(zone => ({
     value: zone.name,

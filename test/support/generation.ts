@@ -1,4 +1,3 @@
-import { EquipmentEntity } from '@sidetowel/server/equipment/entities/equipment.entity';
 import { GenerationService } from '@sidetowel/server/generation/generation.service';
 import { toInstant } from '@sidetowel/shared';
 import { requireBody } from './api-client';
@@ -23,13 +22,4 @@ export async function listDueDates(account, template, filters) {
 
 export function updateLocation(account, location, changes) {
   return requireBody(account.patch(`/locations/${location.id}`, changes));
-}
-
-export function insertEquipment(server, location, name = 'Ice machine') {
-  return server.database.save(EquipmentEntity, {
-    orgId: location.orgId,
-    locationId: location.id,
-    name,
-    type: 'Ice machine',
-  });
 }

@@ -1,4 +1,5 @@
 import { listDates } from '@sidetowel/shared';
+import { createEquipment } from '../../../test/support/facility-factories';
 import {
   createLocation,
   createOwner,
@@ -7,15 +8,12 @@ import {
 } from '../../../test/support/factories';
 import {
   generateTasks,
-  insertEquipment,
   listDueDates,
   listTemplateTasks,
   setNewYorkTime,
   updateLocation,
 } from '../../../test/support/generation';
 import { setUpTestServer } from '../../../test/support/test-server';
-import { EquipmentEntity } from '../equipment/entities/equipment.entity';
-import { GenerationService } from './generation.service';
 
 const WINDOW_DATES = listDates('2027-03-01', '2027-03-14');
 
@@ -133,9 +131,9 @@ describe('a template that names equipment', () => {
   let barUnit, kitchenUnit, airportUnit;
 
   beforeEach(async () => {
-    barUnit = await insertEquipment(server, downtown, 'Bar');
-    kitchenUnit = await insertEquipment(server, downtown, 'Kitchen');
-    airportUnit = await insertEquipment(server, airport, 'Kiosk');
+    barUnit = await createEquipment(owner, downtown, { name: 'Bar' });
+    kitchenUnit = await createEquipment(owner, downtown, { name: 'Kitchen' });
+    airportUnit = await createEquipment(owner, airport, { name: 'Kiosk' });
     template = await createTemplate(owner, [], {
       equipmentIds: [barUnit.id, kitchenUnit.id, airportUnit.id],
     });
@@ -169,11 +167,7 @@ describe('a template that names equipment', () => {
   });
 
   test('hides the tasks of a retired piece', async () => {
-    await server.app
-      .get(GenerationService)
-      .applyChange(barUnit.orgId, { equipmentId: barUnit.id }, transaction =>
-        transaction.update(EquipmentEntity, barUnit.id, { retired: true }),
-      );
+    await owner.patch(`/equipment/${barUnit.id}`, { retired: true });
     expect(await listEquipmentNames(downtown, '2027-03-02')).toEqual(['Kitchen']);
   });
 

@@ -14,12 +14,27 @@ const UPDATE_USERS_SQL = `
   UPDATE users SET location_ids = array_remove(location_ids, $2)
   WHERE org_id = $1 AND $2 = ANY(location_ids)`;
 
+const DELETE_ORPHANED_INVITES_SQL = `
+  DELETE FROM invites WHERE org_id = $1 AND location_ids = ARRAY[$2::uuid]`;
+
+const UPDATE_INVITES_SQL = `
+  UPDATE invites SET location_ids = array_remove(location_ids, $2)
+  WHERE org_id = $1 AND $2 = ANY(location_ids)`;
+
+// Invites precede users, so that a member whose acceptance is committing is updated too.
+const STATEMENTS = [
+  UPDATE_TEMPLATES_SQL,
+  DELETE_ORPHANED_INVITES_SQL,
+  UPDATE_INVITES_SQL,
+  UPDATE_USERS_SQL,
+];
+
 /** Updates the id arrays, which no foreign key covers. Call it before deleting `location`. */
 export async function removeLocationReferences(
   transaction: EntityManager,
   location: LocationEntity,
 ): Promise<void> {
-  for (const sql of [UPDATE_TEMPLATES_SQL, UPDATE_USERS_SQL]) {
+  for (const sql of STATEMENTS) {
     await transaction.query(sql, [location.orgId, location.id]);
   }
 }

@@ -7,7 +7,7 @@ import {
   createTemplate,
   updateTemplate,
 } from '../../../test/support/factories';
-import { insertEquipment } from '../../../test/support/generation';
+import { createEquipment } from '../../../test/support/facility-factories';
 import { setUpTestServer } from '../../../test/support/test-server';
 
 const CHECK_ITEM = { label: 'Door shut', type: 'check' };
@@ -152,7 +152,7 @@ describe('a manager', () => {
   });
 
   test("cannot name another location's equipment", async () => {
-    const { id } = await insertEquipment(server, airport);
+    const { id } = await createEquipment(owner, airport);
     expect((await postTemplate({ equipmentIds: [id] }, manager)).status).toBe(403);
   });
 
