@@ -44,7 +44,7 @@ export function ReminderBanner({ reminders, onDismiss }: ReminderBannerProps) {
   }
 
   return (
-    <View className="absolute w-full max-w-column self-center px-3 pt-2" style={{ top }}>
+    <View className="absolute w-full max-w-column self-center px-2 pt-1" style={{ top }}>
       <View role="status" className="rounded-card bg-surface" style={SHADOWS.floating}>
         <View className="overflow-hidden rounded-card border border-seam">
           <ListRow
