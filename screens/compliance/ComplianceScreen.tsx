@@ -5,48 +5,34 @@ import {
   type ComplianceQuery,
 } from '@sidetowel/shared';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
-import { FilterChip } from '../../components/FilterChip';
 import { ScrollContent } from '../../components/layout/scrolling';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { joinDetails } from '../../components/lists/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Typography } from '../../components/Typography';
-import { useLocations } from '../../hooks/useLocations';
 import { useRouteParams } from '../../hooks/useNavigation';
-import { useUser } from '../../hooks/useUser';
 import { formatDayRange } from './compliance-text';
 import { GridSection } from './GridSection';
 import { MostMissedSection } from './MostMissedSection';
 import { OutOfRangeSection } from './OutOfRangeSection';
+import { ReportLocationButton } from './ReportLocationButton';
 import { SummaryCard } from './SummaryCard';
 import { useComplianceReport } from './useComplianceReport';
-import { getAllLocationsLabel } from './useDrillDown';
+import { useLocationLabels } from './useLocationLabels';
 
 export function ComplianceScreen() {
-  const user = useUser();
-  const { locations } = useLocations();
+  const getLocationLabel = useLocationLabels();
   const [locationId, setLocationId] = useState(useRouteParams<'Compliance'>()?.locationId);
   const [days, setDays] = useState<ComplianceQuery['days']>(DASHBOARD_WINDOW_DAYS);
   const { query, report } = useComplianceReport({ locationId, days });
-
-  const locationChip = (
-    <View className="max-w-32 min-[360px]:max-w-40">
-      <FilterChip
-        title="Location"
-        anyLabel={getAllLocationsLabel(user)}
-        options={locations.map(({ id, name }) => ({ value: id, label: name }))}
-        value={locationId}
-        onChange={setLocationId}
-      />
-    </View>
-  );
+  const rangeText = report && formatDayRange(getWindowRange(days), report.today);
 
   return (
     <StackScreen
       title="Compliance"
-      subtitle={report && formatDayRange(getWindowRange(days), report.today)}
-      headerAction={locations.length > 1 && locationChip}
+      subtitle={joinDetails(getLocationLabel(locationId), rangeText)}
+      headerAction={<ReportLocationButton locationId={locationId} onChange={setLocationId} />}
       query={query}
     >
       <ScrollContent query={query}>

@@ -52,7 +52,7 @@ export function GridRow({ location, columns, days, today }: GridRowProps) {
       <Pressable
         role="button"
         onPress={() => openTasks({ locationId, ...getWindowRange(days) })}
-        className="min-h-target flex-row items-center gap-3 px-4 active:opacity-70"
+        className="min-h-target flex-row items-center gap-3 px-4 py-2 active:opacity-70"
       >
         <Typography variant="bodyStrong" numberOfLines={2} className="flex-1">
           {name}

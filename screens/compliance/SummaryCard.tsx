@@ -68,7 +68,7 @@ function CountButton({ name, count, previousCount, onPress }: CountButtonProps) 
     <Pressable
       role="button"
       onPress={onPress}
-      className="grow rounded-input px-1.5 py-2 active:bg-flour"
+      className="grow rounded-input px-1 py-2 active:bg-flour"
     >
       <View className="flex-row items-center gap-1.5">
         {fillClass ? <View className={clsx('h-2 w-2 rounded-full', fillClass)} /> : null}
@@ -129,9 +129,9 @@ export function SummaryCard({
         </Typography>
         <ResultBar counts={counts} />
       </Pressable>
-      <View className="-mx-1.5 flex-row flex-wrap">{COMPLIANCE_RESULTS.map(renderCount)}</View>
+      <View className="-mx-1 flex-row flex-wrap">{COMPLIANCE_RESULTS.map(renderCount)}</View>
       <View className="h-px bg-flour" />
-      <View className="-mx-1.5 flex-row flex-wrap">{COMPLIANCE_FLAGS.map(renderCount)}</View>
+      <View className="-mx-1 flex-row flex-wrap">{COMPLIANCE_FLAGS.map(renderCount)}</View>
     </Card>
   );
 }

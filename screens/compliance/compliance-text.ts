@@ -14,6 +14,8 @@ import type { Tone } from '../../theme/tones';
 const MIN_SAFE_PERCENT = 95;
 const MIN_WARN_PERCENT = 85;
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const NO_PERCENT_TEXT = '—';
 
 export const COUNT_LABELS: Record<keyof ComplianceCounts, string> = {
@@ -53,7 +55,9 @@ export function formatNonzeroCounts(
 ): string {
   const nonzeroNames = names.filter(name => counts[name] > 0);
   return joinDetails(
-    ...nonzeroNames.map(name => `${formatCount(counts[name])} ${COUNT_LABELS[name].toLowerCase()}`),
+    ...nonzeroNames.map(
+      name => `${formatCount(counts[name])}${NO_BREAK_SPACE}${COUNT_LABELS[name].toLowerCase()}`,
+    ),
   );
 }
 

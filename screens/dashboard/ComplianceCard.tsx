@@ -15,7 +15,12 @@ import { ChevronRightIcon } from '../../components/icons';
 import { Typography } from '../../components/Typography';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useUser } from '../../hooks/useUser';
-import { formatDoneRatio, formatNonzeroCounts, formatPercent } from '../compliance/compliance-text';
+import {
+  formatCount,
+  formatDoneRatio,
+  formatNonzeroCounts,
+  formatPercent,
+} from '../compliance/compliance-text';
 import { useDrillDown } from '../compliance/useDrillDown';
 import type { DashboardCardProps } from './dashboard-card';
 
@@ -45,7 +50,7 @@ function DailyBars({ dailyCounts, today }: Pick<Dashboard, 'dailyCounts' | 'toda
 
 export function ComplianceCard({ dashboard, locationId }: DashboardCardProps) {
   const navigation = useAppNavigation();
-  const isManager = canManage(useUser());
+  const canOpenReport = canManage(useUser());
   const { counts, compliancePercent, dailyCounts, today } = dashboard;
   const openTasks = useDrillDown(today);
   const openWindowTasks = () => openTasks({ locationId, ...getWindowRange(DASHBOARD_WINDOW_DAYS) });
@@ -60,7 +65,7 @@ export function ComplianceCard({ dashboard, locationId }: DashboardCardProps) {
       >
         <View className="w-1/2">
           <Typography variant="label" color="surface">
-            Compliance, last {DASHBOARD_WINDOW_DAYS} days
+            Compliance, last&nbsp;{DASHBOARD_WINDOW_DAYS}&nbsp;days
           </Typography>
           <Typography variant="figure" color="surface">
             {formatPercent(compliancePercent)}
@@ -74,11 +79,12 @@ export function ComplianceCard({ dashboard, locationId }: DashboardCardProps) {
       <View className="h-px bg-surface opacity-20" />
       <Pressable
         role="button"
-        onPress={isManager ? openReport : openWindowTasks}
+        onPress={canOpenReport ? openReport : openWindowTasks}
         className="min-h-target flex-row items-center gap-1 py-1.5 active:opacity-70"
       >
         <Typography variant="caption" color="surface" className="flex-1 pr-2">
-          {formatNonzeroCounts(counts, ['late', ...COMPLIANCE_FLAGS]) || 'No flagged runs'}
+          {formatNonzeroCounts(counts, ['late', ...COMPLIANCE_FLAGS]) ||
+            `${formatCount(counts.onTime)} on time`}
         </Typography>
         <Typography variant="label" color="surface">
           Details

@@ -4,13 +4,14 @@ import {
   type DashboardCardId,
   type DashboardLayout,
 } from '@sidetowel/shared';
+import { Pressable, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { Icon } from '../../components/Icon';
 import { SquareCheckIcon, SquareIcon } from '../../components/icons';
-import { ListRow } from '../../components/lists/ListRow';
 import { moveItem } from '../../components/reorder/reorder-math';
 import { ReorderList } from '../../components/reorder/ReorderList';
+import type { ReorderControls } from '../../components/reorder/ReorderRow';
 import { Typography } from '../../components/Typography';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -19,6 +20,33 @@ import { useAppNavigation } from '../../hooks/useNavigation';
 import { useUser } from '../../hooks/useUser';
 import { useSaveProfileMutation } from '../../store/endpoints/profile';
 import { CARD_TITLES } from './dashboard-card';
+
+interface LayoutRowProps extends ReorderControls {
+  id: DashboardCardId;
+  hidden: boolean;
+  onToggle(): void;
+}
+
+/** Tighter than `ListRow`, so that a title fits beside three controls on a small phone. */
+function LayoutRow({ id, hidden, onToggle, moveButtons, dragHandle }: LayoutRowProps) {
+  return (
+    <View className="flex-row items-center">
+      <Pressable
+        role="checkbox"
+        aria-checked={!hidden}
+        onPress={onToggle}
+        className="min-h-14 flex-1 flex-row items-center gap-2 py-2 pl-3 active:bg-flour"
+      >
+        <Icon icon={hidden ? SquareIcon : SquareCheckIcon} color={hidden ? 'steel' : 'stripe'} />
+        <Typography variant="bodyStrong" color={hidden ? 'steel' : 'iron'} className="flex-1">
+          {CARD_TITLES[id]}
+        </Typography>
+      </Pressable>
+      {moveButtons}
+      {dragHandle}
+    </View>
+  );
+}
 
 export function DashboardLayoutScreen() {
   const navigation = useAppNavigation();
@@ -60,25 +88,8 @@ export function DashboardLayoutScreen() {
         items={layout}
         getLabel={card => CARD_TITLES[card.id]}
         onMove={(fromIndex, toIndex) => setLayout(moveItem(layout, fromIndex, toIndex))}
-        renderItem={({ id, hidden }, { dragHandle, moveButtons }) => (
-          <ListRow
-            title={CARD_TITLES[id]}
-            role="checkbox"
-            aria-checked={!hidden}
-            leading={
-              <Icon
-                icon={hidden ? SquareIcon : SquareCheckIcon}
-                color={hidden ? 'steel' : 'stripe'}
-              />
-            }
-            onPress={() => toggleCard(id)}
-            accessory={
-              <>
-                {moveButtons}
-                {dragHandle}
-              </>
-            }
-          />
+        renderItem={(card, controls) => (
+          <LayoutRow {...card} {...controls} onToggle={() => toggleCard(card.id)} />
         )}
       />
       <ActionButton

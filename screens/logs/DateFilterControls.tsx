@@ -58,7 +58,7 @@ function DateField({ label, date, onChange }: DateFieldProps) {
   }
 
   return (
-    <View className="flex-1">
+    <View className="grow basis-40">
       <PickerField
         label={label}
         valueText={formatDate(date, 'withYear')}
@@ -84,7 +84,7 @@ export function CustomDateFields({
 }: Omit<DateFilterProps, 'today'>) {
   if (!from || !to) return null;
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <DateField
         label="From"
         date={from}

@@ -47,7 +47,7 @@ export function LogFilterControls({ filters, today, onChange }: LogFilterControl
         {archivedLocationOptions.length > 0 && (
           <FilterChip
             title="Archived location"
-            anyLabel="No archived location"
+            anyLabel="Archived locations"
             icon={ArchiveIcon}
             options={archivedLocationOptions}
             value={filters.locationId}

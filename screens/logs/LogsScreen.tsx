@@ -55,6 +55,7 @@ export function LogsScreen() {
 
   const pages = query.currentData?.pages;
   const entries = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+  const isEmpty = pages !== undefined && entries.length === 0;
   const sections = useMemo(() => groupEntriesByDate(entries, today), [entries, today]);
   const queuedRuns = useRunsMissingFromQuery(query).filter(
     ({ run, task }) =>
@@ -87,7 +88,7 @@ export function LogsScreen() {
         )}
         header={
           <>
-            <TabTitle title="Logs" action={exportButton} />
+            <TabTitle title="Logs" action={!isEmpty && exportButton} />
             <LogFilterControls filters={chosenFilters} today={today} onChange={setChosenFilters} />
             <ExportNotice state={exportState} onRetry={exportLogs} />
             <QueuedRunsSection queuedRuns={queuedRuns} now={now} />

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@sidetowel/shared';
 import { Client } from 'pg';
 import { requireBody } from '../../../test/support/api-client';
+import { createDocument } from '../../../test/support/facility-factories';
 import {
   createLocation,
   createMember,
@@ -119,5 +120,21 @@ describe('an out-of-range reading', () => {
   test('leaves the list when it is corrected', async () => {
     await submitRun(manager, task, { correctsRunId: run.id, reason: 'Typed 45 for 38' });
     expect((await getDashboard(owner)).outOfRangeReadings).toEqual([]);
+  });
+});
+
+describe('the document counts', () => {
+  beforeEach(async () => {
+    for (const expiresAt of ['2027-02-28', '2027-03-01', '2027-03-31', '2027-04-01']) {
+      await createDocument(owner, location, { kind: 'food_handler', holderName: 'Lee', expiresAt });
+    }
+  });
+
+  test('separate expiring from expired, and leave out valid documents', async () => {
+    expect(await getDashboard(owner)).toMatchObject({ expiringDocuments: 2, expiredDocuments: 1 });
+  });
+
+  test("leave out other people's cards for staff", async () => {
+    expect(await getDashboard(staff)).toMatchObject({ expiringDocuments: 0, expiredDocuments: 0 });
   });
 });
