@@ -7,6 +7,7 @@ import { requirePassword } from '../auth/require-password';
 import { DocumentErasureService } from '../documents/document-erasure.service';
 import { InviteEntity } from '../invites/entities/invite.entity';
 import { OutboxService } from '../messaging/outbox.service';
+import { ReminderEntity } from '../reminders/entities/reminder.entity';
 import type { Actor } from '../scope/actor';
 import { ThrottleCountersService } from '../throttling/throttle-counters.service';
 import { UserEntity } from './entities/user.entity';
@@ -72,6 +73,7 @@ export class DataDeletionService {
     const { id, orgId } = user;
     await lockTeam(transaction, orgId);
     await this.deleteInvitesAndMessages(transaction, user);
+    await transaction.delete(ReminderEntity, { userId: id });
     await this.documentErasure.eraseMemberDocuments(transaction, id);
     await this.attachments.markDeleted(transaction, { orgId, uploaderId: id, ownerId: IsNull() });
     // Runs and tasks read the name from this row.
