@@ -47,6 +47,7 @@ test('an open list changes status at the location’s midnight', async ({ app, s
   await openArea(app, manager, 'Documents');
   const rows = app.getRow(/(First|Second) card/);
   await expect(rows).toHaveText([/Last day today.*Expiring/, /Valid/]);
+  await app.expectAccessible();
 
   await app.advanceClocks(5 * MINUTE_MS);
   await expect(rows).toHaveText([/Expired 1 day ago/, /30 days left.*Expiring/]);

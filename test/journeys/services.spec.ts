@@ -81,6 +81,7 @@ test('an open list changes status at the location’s midnight', async ({ app, s
   server.clock.set('2027-03-01T23:55:00-05:00');
   await openArea(app, owner, 'Services');
   await expect(app.getRow('Hood cleaning')).toHaveText([/Expiring/, /On track/]);
+  await app.expectAccessible();
 
   await app.advanceClocks(5 * MINUTE_MS);
   await expect(app.getRow('Hood cleaning')).toHaveText([/Overdue/, /Expiring/]);
