@@ -12,11 +12,12 @@ export function SwipeAction({
   children,
 }: {
   action: MenuAction | null;
-  children: ReactNode;
+  /** The row must ignore a press while `isSwiping`, because releasing a swipe can also end one. */
+  children(isSwiping: boolean): ReactNode;
 }) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
-  if (!action) return children;
+  if (!action) return children(false);
 
   return (
     <Swipeable
@@ -43,8 +44,7 @@ export function SwipeAction({
         </View>
       )}
     >
-      {/* Releasing a swipe must not also press the row. */}
-      <View className={clsx('bg-surface', isSwiping && 'pointer-events-none')}>{children}</View>
+      <View className="bg-surface">{children(isSwiping)}</View>
     </Swipeable>
   );
 }

@@ -53,32 +53,36 @@ export function TemplateRow({ template, now }: { template: Template; now: number
   return (
     <>
       <SwipeAction action={archiveAction}>
-        <ListRow
-          icon={CATEGORY_ICONS[template.category]}
-          tone={template.archived ? 'neutral' : 'brand'}
-          title={template.title}
-          titleLineCount={2}
-          subtitle={joinDetails(
-            describeSchedule(template),
-            describeLocations(template, locationState) ??
-              pluralize('item', template.items.length, true),
-          )}
-          onPress={openAction.onPress}
-          accessory={
-            <IconButton
-              icon={EllipsisIcon}
-              label={`Actions for ${template.title}`}
-              color="steel"
-              onPress={() => setIsMenuOpen(true)}
-            />
-          }
-        >
-          {note ? (
-            <Typography variant="label" color="stripe">
-              {note}
-            </Typography>
-          ) : null}
-        </ListRow>
+        {isSwiping => (
+          <ListRow
+            icon={CATEGORY_ICONS[template.category]}
+            tone={template.archived ? 'neutral' : 'brand'}
+            title={template.title}
+            titleLineCount={2}
+            subtitle={joinDetails(
+              describeSchedule(template),
+              describeLocations(template, locationState) ??
+                pluralize('item', template.items.length, true),
+            )}
+            onPress={() => {
+              if (!isSwiping) openAction.onPress();
+            }}
+            accessory={
+              <IconButton
+                icon={EllipsisIcon}
+                label={`Actions for ${template.title}`}
+                color="steel"
+                onPress={() => setIsMenuOpen(true)}
+              />
+            }
+          >
+            {note ? (
+              <Typography variant="label" color="stripe">
+                {note}
+              </Typography>
+            ) : null}
+          </ListRow>
+        )}
       </SwipeAction>
       <MenuSheet
         title={template.title}

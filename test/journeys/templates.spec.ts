@@ -77,3 +77,22 @@ test('retrying after a lost response adds each starter once', async ({ app, page
   await expect(app.getButton('Add template')).toBeVisible();
   expect(await listAll(owner, '/templates')).toHaveLength(5);
 });
+
+test('a new location takes on the chosen templates and opens its dashboard', async ({ app }) => {
+  await createTemplate(owner, [location.id]);
+  await createTemplate(owner, [location.id], { title: 'Patio closing' });
+  await app.open(owner);
+  await app.openTab('More');
+  await app.openRow(/^Locations/);
+  await app.press('Add location');
+  await app.getField('Name').fill('Airport');
+  await app.getField('City').fill('Queens');
+  await app.press('Save location');
+  await app.getByRole('checkbox', 'Patio closing').click();
+  await app.press('Add 1 template');
+
+  await expect(app.getByRole('tab', 'Dashboard', { selected: true })).toBeVisible();
+  const [airport] = await listAll(owner, '/locations');
+  const tasks = await listAll(owner, '/tasks', { locationId: airport.id });
+  expect(tasks.map(task => task.title)).toEqual(Array(14).fill(TITLE));
+});

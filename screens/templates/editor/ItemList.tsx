@@ -1,5 +1,5 @@
 import type { TemplateItem } from '@sidetowel/shared';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { ITEM_TYPE_ICONS } from '../../../components/domain-icons';
 import { ListRow } from '../../../components/lists/ListRow';
 import { ReorderList } from '../../../components/reorder/ReorderList';
@@ -10,12 +10,17 @@ import { describeItem } from '../template-text';
 interface ItemListProps {
   items: TemplateItem[];
   showsMoveButtons: boolean;
-  /** Must keep its identity, or every row renders again on each keystroke in the form. */
   onOpen(item: TemplateItem): void;
   onMove(fromIndex: number, toIndex: number): void;
 }
 
-export function ItemList({ items, showsMoveButtons, onOpen, onMove }: ItemListProps) {
+/** Memoized, so that typing elsewhere in the form renders no row. Pass it stable callbacks. */
+export const ItemList = memo(function ItemList({
+  items,
+  showsMoveButtons,
+  onOpen,
+  onMove,
+}: ItemListProps) {
   const { tempUnit } = useUser();
   const renderItem = useCallback(
     (item: TemplateItem, { dragHandle, moveButtons }: ReorderControls) => (
@@ -38,4 +43,4 @@ export function ItemList({ items, showsMoveButtons, onOpen, onMove }: ItemListPr
       onMove={onMove}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { MAX_TEMPLATE_ITEMS, type TemplateItem } from '@sidetowel/shared';
-import { useMemo, useState } from 'react';
+import { useFormikContext } from 'formik';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { Chip } from '../../../components/Chip';
@@ -21,6 +22,7 @@ const COLLAPSED_ITEM_COUNT = 10;
 export function ItemsSection() {
   const { device } = useServices();
   const { value: items, error, setValue: setItems } = useFormField<TemplateItem[]>('items');
+  const { setFieldValue } = useFormikContext();
   const [openItem, setOpenItem] = useState<TemplateItem | null>(null);
   const [lastRemoval, setLastRemoval] = useState<{ item: TemplateItem; index: number } | null>(
     null,
@@ -34,8 +36,14 @@ export function ItemsSection() {
   );
   const canReorder = items.length > 1;
 
+  const reorderItems = useCallback(
+    (fromIndex: number, toIndex: number) =>
+      setFieldValue('items', moveItem(items, fromIndex, toIndex)),
+    [items, setFieldValue],
+  );
+
   function updateItems(nextItems: TemplateItem[]) {
-    if (nextItems.length > items.length) setIsExpanded(true);
+    if (nextItems.length > items.length) startTransition(() => setIsExpanded(true));
     setLastRemoval(null);
     setItems(nextItems);
   }
@@ -55,8 +63,11 @@ export function ItemsSection() {
   }
 
   function toggleReordering() {
-    setIsExpanded(true);
-    setIsReordering(!isReordering);
+    // Rendering up to 200 rows must not block touches.
+    startTransition(() => {
+      setIsExpanded(true);
+      setIsReordering(!isReordering);
+    });
   }
 
   return (
@@ -75,7 +86,7 @@ export function ItemsSection() {
           items={visibleItems}
           showsMoveButtons={isReordering && canReorder}
           onOpen={setOpenItem}
-          onMove={(fromIndex, toIndex) => updateItems(moveItem(items, fromIndex, toIndex))}
+          onMove={reorderItems}
         />
       ) : (
         <Typography color="steel">
@@ -87,7 +98,7 @@ export function ItemsSection() {
           label={isExpanded ? 'Show fewer items' : `Show all ${items.length} items`}
           variant="text"
           size="small"
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => startTransition(() => setIsExpanded(!isExpanded))}
         />
       )}
       {lastRemoval && (
