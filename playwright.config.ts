@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './dev/chromium';
+import { getChromiumLaunchOptions, PHONE_PAGE_OPTIONS } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -13,10 +13,7 @@ export default defineConfig({
   build: { external: ['**/dist/**'] },
   use: {
     launchOptions: getChromiumLaunchOptions(),
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    locale: 'en-US',
-    timezoneId: 'America/New_York',
+    ...PHONE_PAGE_OPTIONS,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -51,3 +51,14 @@ input.text-transparent {
   border-radius: 40px;
   background: var(--color-linen);
 }
+
+/* A phone keeps a covered screen laid out. Without layout, its lists would measure rows as zero. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* On a phone, text in a row can shrink below its longest word. */
+:where([dir='auto']) {
+  min-width: 0;
+}
