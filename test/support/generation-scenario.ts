@@ -55,7 +55,7 @@ const steps = fc.record({
     createActionArbitrary('editTemplate', 4, { changes: templateChanges }),
     createActionArbitrary('editLocation', 3, { index: fc.nat(1), changes: locationChanges }),
     createActionArbitrary('setLocations', 1, { indexes: fc.subarray([0, 1], { minLength: 1 }) }),
-    createActionArbitrary('completeTask', 2, {}),
+    createActionArbitrary('completeTask', 2, { index: fc.nat(1) }),
   ),
 });
 
@@ -77,8 +77,10 @@ const ACTIONS = {
     const locationIds = indexes.map(index => state.locations[index].id);
     return ACTIONS.editTemplate(owner, state, { changes: { locationIds } });
   },
-  async completeTask(owner, { template, tasks }) {
-    const task = tasks.findLast(({ opensAt }) => opensAt <= owner.server.clock.now());
+  async completeTask(owner, { template, locations, tasks }, { index }) {
+    const task = tasks
+      .filter(({ locationId }) => locationId === locations[index].id)
+      .findLast(({ opensAt }) => opensAt <= owner.server.clock.now());
     if (task) await submitRun(owner, { ...task, items: template.items });
   },
 };
