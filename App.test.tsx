@@ -35,16 +35,28 @@ test('a 403 shows "Not allowed", even for a cached task', async () => {
   expect(screen.getByText('Not allowed')).toBeOnTheScreen();
 });
 
-test("a 422 shows its message in place of the field's hint", async () => {
-  app.api.tables.locations = [];
-  await app.open(FAKE_USERS.owner);
-  app.api.setFault(createValidationFault({ city: 'Enter a real city' }));
-  await app.fillField('Name', 'Airport');
-  await app.fillField('City', 'Nowhere');
-  expect(screen.getByText(/find vendors/)).toBeOnTheScreen();
-  await app.press('Save location');
-  expect(screen.getAllByRole('alert')[0]).toHaveTextContent('Enter a real city');
-  expect(screen.queryByText(/find vendors/)).toBeNull();
+describe('saving a form', () => {
+  beforeEach(async () => {
+    app.api.tables.locations = [];
+    await app.open(FAKE_USERS.owner);
+    await app.fillField('Name', 'Airport');
+    await app.fillField('City', 'Nowhere');
+  });
+
+  test("a 422 shows its message in place of the field's hint", async () => {
+    app.api.setFault(createValidationFault({ city: 'Enter a real city' }));
+    expect(screen.getByText(/find vendors/)).toBeOnTheScreen();
+    await app.press('Save location');
+    expect(screen.getAllByRole('alert')[0]).toHaveTextContent('Enter a real city');
+    expect(screen.queryByText(/find vendors/)).toBeNull();
+  });
+
+  test('offline, it asks for a connection and keeps what was typed', async () => {
+    await app.setOnline(false);
+    await app.press('Save location');
+    expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Airport');
+  });
 });
 
 describe('after a 401 with a run in the queue', () => {

@@ -80,12 +80,13 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
   const { queuedRun, completedAt, timeZone } = task;
   const { width, fontScale } = useWindowDimensions();
   const hasFailed = queuedRun?.syncState === 'failed';
-  const isNarrow = hasFailed || width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
-  const badge = renderBadge(task, now, user.tempUnit);
-  const inlineBadge = isNarrow && badge;
   const syncBadge = queuedRun && queuedRun.syncState !== 'synced' && (
     <SyncBadge syncState={queuedRun.syncState} />
   );
+  const badge = renderBadge(task, now, user.tempUnit);
+  const hasWideBadge = task.skipped || (task.outOfRange && task.reading === null);
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
+  const inlineBadge = (syncBadge || hasWideBadge || isNarrow) && badge;
   const details = completedAt
     ? [task.completedByName, formatDateTime(completedAt, timeZone, now)]
     : [

@@ -38,6 +38,7 @@ export function SyncStatusCard({ queuedRun, onDiscarded, children }: SyncStatusC
   const { syncEngine } = useSessionServices();
   const { askConfirmation } = useFeedback();
   const { run, receipt, syncState } = queuedRun;
+  const canFix = syncState === 'refused' && !receipt;
 
   const [discardRun] = useAsyncAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -62,15 +63,10 @@ export function SyncStatusCard({ queuedRun, onDiscarded, children }: SyncStatusC
       <Typography color="steel">{describeSyncState(queuedRun, isOnline)}</Typography>
       {syncState !== 'local' && (
         <View className="flex-row flex-wrap gap-3 pt-1">
-          <ActionButton label="Retry" size="small" onPress={() => syncEngine.retryRun(run.id)} />
-          {syncState === 'refused' && !receipt && (
-            <ActionButton
-              label="Fix"
-              variant="secondary"
-              size="small"
-              onPress={() => navigation.navigate('FixRun', { runId: run.id })}
-            />
+          {canFix && (
+            <ActionButton label="Fix" size="small" onPress={() => navigation.navigate('FixRun', { runId: run.id })} />
           )}
+          <ActionButton label="Retry" variant={canFix ? 'secondary' : 'primary'} size="small" onPress={() => syncEngine.retryRun(run.id)} />
           <ActionButton
             label="Discard"
             variant="destructiveText"

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { DeleteIcon } from '../../components/icons';
@@ -26,8 +27,12 @@ interface KeypadProps {
   onAction(): void;
 }
 
-function Key({ value, onKey }: { value: KeypadKey } & Pick<KeypadProps, 'onKey'>) {
-  const isLarge = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_KEYS;
+interface KeyProps extends Pick<KeypadProps, 'onKey'> {
+  value: KeypadKey;
+  isLarge: boolean;
+}
+
+const Key = memo(function Key({ value, isLarge, onKey }: KeyProps) {
   return (
     <Pressable
       role="button"
@@ -45,27 +50,35 @@ function Key({ value, onKey }: { value: KeypadKey } & Pick<KeypadProps, 'onKey'>
       )}
     </Pressable>
   );
-}
+});
 
 /** The app's own number pad, because many phones' number pads have no minus. */
 export function Keypad({ onKey, actionLabel, onAction }: KeypadProps) {
+  const isLarge = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_KEYS;
+  // `onKey` changes with every digit. A stable handler keeps the keys from rendering again.
+  const onKeyRef = useRef(onKey);
+  useLayoutEffect(() => {
+    onKeyRef.current = onKey;
+  });
+  const handleKey = useCallback((key: KeypadKey) => onKeyRef.current(key), []);
+
   return (
     <View className="flex-row gap-2">
       {KEY_COLUMNS.map(column => (
         <View key={column[0]} className="flex-1 gap-2">
           {column.map(value => (
-            <Key key={value} value={value} onKey={onKey} />
+            <Key key={value} value={value} isLarge={isLarge} onKey={handleKey} />
           ))}
         </View>
       ))}
       <View className="flex-1 gap-2">
-        <Key value="backspace" onKey={onKey} />
+        <Key value="backspace" isLarge={isLarge} onKey={handleKey} />
         <Pressable
           role="button"
           onPress={() => onAction()}
           className="flex-1 items-center justify-center rounded-input bg-stripe active:opacity-70"
         >
-          <Typography variant="bodyStrong" color="surface" maxFontSizeMultiplier={1}>
+          <Typography variant={isLarge ? 'leadStrong' : 'bodyStrong'} color="surface" maxFontSizeMultiplier={1}>
             {actionLabel}
           </Typography>
         </Pressable>

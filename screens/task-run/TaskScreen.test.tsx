@@ -34,7 +34,7 @@ describe('readings', () => {
     await app.pressKeys('120');
     await app.advanceTime(1000);
     expect(screen.getByText('15 °F too cold')).toBeOnTheScreen();
-    expect(screen.getByText('Reheated and checked again')).toBeOnTheScreen();
+    expect(screen.getByText('Reheated and rechecked')).toBeOnTheScreen();
   });
 
   test('a blank reading blocks Submit instead of counting as zero', async () => {

@@ -10,13 +10,13 @@ const COLD_STORAGE_ACTIONS = {
     'Adjusted thermostat',
     'Called for service',
   ],
-  too_cold: ['Adjusted thermostat', 'Checked food for freezing', 'Called for service'],
+  too_cold: ['Adjusted thermostat', 'Checked for freezing', 'Called for service'],
 };
 
 const HOT_ACTIONS = {
-  too_warm: ['Turned the heat down', 'Let it cool and checked again', 'Called for service'],
+  too_warm: ['Turned the heat down', 'Cooled and rechecked', 'Called for service'],
   too_cold: [
-    'Reheated and checked again',
+    'Reheated and rechecked',
     'Turned the heat up',
     'Discarded food',
     'Called for service',

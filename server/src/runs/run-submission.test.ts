@@ -94,6 +94,12 @@ describe('idempotency', () => {
     expect(await getTask(owner, task.id)).toEqual(expected);
   });
 
+  test("a second cook's out-of-range reading is still marked for an alert", async () => {
+    await submitRun(manager, task);
+    const { id } = await submitRun(staff, task, answerWith({ value: 45, correctiveNote: 'Moved' }));
+    expect(await server.database.findOneBy(TaskRunEntity, { id })).toMatchObject({ outcome: 'duplicate', alertPending: true });
+  });
+
   test("another author's run id gets 409", async () => {
     const { id } = await submitRun(staff, task);
     expect((await postRun(manager, { id })).status).toBe(409);
