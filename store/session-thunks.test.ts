@@ -85,7 +85,10 @@ describe('signing out', () => {
     await services.session.drafts.saveDraft(buildDraft());
     await services.session.submitDraft(buildDraft(), new Date().toISOString());
     await store.dispatch(signOut());
-    expect([...device.storedValues.keys()].map(key => key.split('/')[0])).toEqual(['draft', 'queue']);
+    expect([...device.storedValues.keys()].map(key => key.split('/')[0])).toEqual([
+      'draft',
+      'queue',
+    ]);
     expect(device.token).toBeNull();
   });
 

@@ -17,8 +17,14 @@ export function NoTasksMessage() {
       <StatusMessage
         icon={MapPinIcon}
         title="No active location"
-        message={isOwner ? 'Add a location, or restore an archived one.' : 'Ask an owner to add you to one.'}
-        action={isOwner ? { label: 'Open Locations', onPress: () => navigate('Locations') } : undefined}
+        message={
+          isOwner
+            ? 'Add a location, or restore an archived one.'
+            : 'Ask an owner to add you to one.'
+        }
+        action={
+          isOwner ? { label: 'Open Locations', onPress: () => navigate('Locations') } : undefined
+        }
       />
     );
   }

@@ -64,9 +64,18 @@ export function SyncStatusCard({ queuedRun, onDiscarded, children }: SyncStatusC
       {syncState !== 'local' && (
         <View className="flex-row flex-wrap gap-3 pt-1">
           {canFix && (
-            <ActionButton label="Fix" size="small" onPress={() => navigation.navigate('FixRun', { runId: run.id })} />
+            <ActionButton
+              label="Fix"
+              size="small"
+              onPress={() => navigation.navigate('FixRun', { runId: run.id })}
+            />
           )}
-          <ActionButton label="Retry" variant={canFix ? 'secondary' : 'primary'} size="small" onPress={() => syncEngine.retryRun(run.id)} />
+          <ActionButton
+            label="Retry"
+            variant={canFix ? 'secondary' : 'primary'}
+            size="small"
+            onPress={() => syncEngine.retryRun(run.id)}
+          />
           <ActionButton
             label="Discard"
             variant="destructiveText"

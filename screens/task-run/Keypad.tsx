@@ -78,7 +78,11 @@ export function Keypad({ onKey, actionLabel, onAction }: KeypadProps) {
           onPress={() => onAction()}
           className="flex-1 items-center justify-center rounded-input bg-stripe active:opacity-70"
         >
-          <Typography variant={isLarge ? 'leadStrong' : 'bodyStrong'} color="surface" maxFontSizeMultiplier={1}>
+          <Typography
+            variant={isLarge ? 'leadStrong' : 'bodyStrong'}
+            color="surface"
+            maxFontSizeMultiplier={1}
+          >
             {actionLabel}
           </Typography>
         </Pressable>

@@ -12,8 +12,9 @@ export type WithQueuedRun<Base extends Task = Task> = Base & { queuedRun?: Queue
 
 /** The answers of a queued run, judged as the server will judge them. */
 export function evaluateQueuedAnswers({ run, task }: RunSubmission) {
+  const itemsById = new Map(task.items.map(item => [item.id, item]));
   const answers = run.answers.map((answer): Answer => {
-    const item = task.items.find(({ id }) => id === answer.itemId);
+    const item = itemsById.get(answer.itemId);
     return { ...answer, outOfRange: item !== undefined && isAnswerOutOfRange(item, answer) };
   });
   return {

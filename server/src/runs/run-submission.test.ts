@@ -97,7 +97,10 @@ describe('idempotency', () => {
   test("a second cook's out-of-range reading is still marked for an alert", async () => {
     await submitRun(manager, task);
     const { id } = await submitRun(staff, task, answerWith({ value: 45, correctiveNote: 'Moved' }));
-    expect(await server.database.findOneBy(TaskRunEntity, { id })).toMatchObject({ outcome: 'duplicate', alertPending: true });
+    expect(await server.database.findOneBy(TaskRunEntity, { id })).toMatchObject({
+      outcome: 'duplicate',
+      alertPending: true,
+    });
   });
 
   test("another author's run id gets 409", async () => {
