@@ -28,9 +28,13 @@ import { formatContact } from './team-sections';
 import { useAccessText } from './useAccessText';
 import { useIssuedInviteHandler } from './useIssuedInviteHandler';
 
-function describeRemainingTime(remainingMs: number): string {
-  if (remainingMs < DAY_MS) return 'Expires within a day';
-  return `Expires in ${pluralize('day', Math.round(remainingMs / DAY_MS), true)}`;
+function describeOpenInvite({ status, expiresAt }: Invite, now: number): string {
+  const remainingMs = toEpochMs(expiresAt) - now;
+  const expiryText =
+    remainingMs < DAY_MS
+      ? 'Expires within a day'
+      : `Expires in ${pluralize('day', Math.round(remainingMs / DAY_MS), true)}`;
+  return joinDetails(status === 'created' && 'Link created', expiryText);
 }
 
 export function InviteRow({ invite }: { invite: Invite }) {
@@ -73,7 +77,7 @@ export function InviteRow({ invite }: { invite: Invite }) {
         onPress={canManageInvite ? () => setIsMenuOpen(true) : undefined}
       >
         <Typography variant="caption" color={isExpired ? 'danger' : 'steel'}>
-          {isExpired ? 'Expired' : describeRemainingTime(toEpochMs(invite.expiresAt) - now)}
+          {isExpired ? 'Expired' : describeOpenInvite(invite, now)}
         </Typography>
       </ListRow>
       <MenuSheet

@@ -32,7 +32,7 @@ function ReadOnlyMember({ member }: { member: Member }) {
         icon={LockIcon}
         message={
           member.role === 'owner'
-            ? 'Only an owner can change another owner.'
+            ? 'Only owners can change an owner’s access.'
             : 'They also work at a location you do not manage. Ask an owner to make changes.'
         }
       />

@@ -46,7 +46,7 @@ export function buildTeamSections(
 
   const listMembers = (role: Role) => members.filter(member => member.role === role);
   return [
-    buildSection('Invited', invites),
+    buildSection('Invites', invites),
     ...ROLES.map(role => buildSection(SECTION_TITLES[role], listMembers(role))),
   ];
 }

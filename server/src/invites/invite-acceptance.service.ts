@@ -19,7 +19,7 @@ import { isUniqueViolation } from '../database/query-errors';
 import { UserEntity } from '../users/entities/user.entity';
 import { lockTeam } from '../users/team-lock';
 import { InviteEntity } from './entities/invite.entity';
-import { listInviteLocations, loadInvitePreview } from './invite-preview';
+import { loadInvitePreview } from './invite-preview';
 
 export class UnusableInviteException extends InvalidFieldsException {
   constructor(problem: InviteProblem) {
@@ -56,14 +56,13 @@ export class InviteAcceptanceService {
     try {
       const userId = await this.database.transaction(async transaction => {
         const invite = await this.lockOpenInvite(transaction, token);
-        const locations = await listInviteLocations(transaction, invite);
         const { id } = await transaction.save(UserEntity, {
           ...getUserContact(invite, email),
           orgId: invite.orgId,
           name,
           passwordHash,
           role: invite.role,
-          locationIds: locations.map(location => location.id),
+          locationIds: invite.locationIds,
         });
         await transaction.update(InviteEntity, invite.id, {
           status: 'accepted',
@@ -75,7 +74,8 @@ export class InviteAcceptanceService {
     } catch (error) {
       if (!isUniqueViolation(error)) throw error;
       throw new InvalidFieldsException({
-        email: 'This email already has an account. Use another email, or delete that account first',
+        email:
+          'This email already has an account. Join with another email, or leave that team first',
       });
     }
   }

@@ -5,24 +5,16 @@ import { OrganizationEntity } from '../organizations/entities/organization.entit
 import { UserEntity } from '../users/entities/user.entity';
 import type { InviteEntity } from './entities/invite.entity';
 
-/** Omits the locations that were deleted after the invite was created. */
-export function listInviteLocations(
-  database: EntityManager,
-  invite: InviteEntity,
-): Promise<LocationEntity[]> {
-  return database.find(LocationEntity, {
-    where: { id: In(invite.locationIds) },
-    order: { name: 'ASC' },
-  });
-}
-
 export async function loadInvitePreview(
   database: EntityManager,
   invite: InviteEntity,
 ): Promise<OpenInvitePreview> {
   const organization = await database.findOneByOrFail(OrganizationEntity, { id: invite.orgId });
   const inviter = await database.findOneByOrFail(UserEntity, { id: invite.inviterId });
-  const locations = await listInviteLocations(database, invite);
+  const locations = await database.find(LocationEntity, {
+    where: { id: In(invite.locationIds) },
+    order: { name: 'ASC' },
+  });
   return {
     status: 'open',
     organizationName: organization.name,

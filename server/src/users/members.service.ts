@@ -26,7 +26,7 @@ import { OutboxService } from '../messaging/outbox.service';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TemplateEntity } from '../templates/entities/template.entity';
-import { listUnauthorizedInvites, unassignInaccessibleTasks } from './apply-access-change';
+import { listUnauthorizedInvites, unassignInaccessibleTasks } from './access-change';
 import { UserEntity } from './entities/user.entity';
 import { findMember } from './find-member';
 import { lockTeamAs, rejectLastOwner } from './team-lock';
