@@ -45,11 +45,8 @@ export function Sheet({ title, isOpen, onClose, onClosed, children }: SheetProps
         onPress={onClose}
         className="absolute inset-0 bg-scrim opacity-50"
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        className="mt-auto w-full max-w-column shrink self-center"
-        style={{ marginTop: top + SIZES.target }}
-      >
+      <View className="pointer-events-none grow" style={{ minHeight: top + SIZES.target }} />
+      <KeyboardAvoidingView behavior="padding" className="w-full max-w-column shrink self-center">
         <View
           className="shrink gap-3 rounded-t-sheet bg-linen px-page pt-3"
           style={{ paddingBottom: Math.max(bottom, SIZES.page) }}
