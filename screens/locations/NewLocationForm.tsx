@@ -53,7 +53,8 @@ export function NewLocationForm() {
     schema: createLocationSchema,
     save: input => saveLocation(input).unwrap(),
     onSaved({ id }) {
-      showToast('Location saved');
+      // A toast would cover the footer notice of the template offer.
+      if (!hasTemplatesToOffer) showToast('Location saved');
       // The navigator replaces the first-location route with the tabs.
       if (isFirstLocation) return;
       dispatch(locationSelected(id));
