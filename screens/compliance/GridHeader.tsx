@@ -5,7 +5,7 @@ import { ChevronLeftIcon, ChevronRightIcon } from '../../components/icons';
 import { Typography } from '../../components/Typography';
 import type { GridColumns } from './useGridColumns';
 
-/** Two lines: "F" and "8" for a day, "Jan" and "8" for the week that starts on it. */
+/** Two lines: "Fri" and "8" for a day, "Jan" and "8" for the week that starts on it. */
 function formatColumnLabel({ fromDayOffset, toDayOffset }: DayRange, today: CalendarDate): string {
   const [weekday, month, monthDay] = formatDate(addDays(today, fromDayOffset), 'withWeekday').split(
     ' ',

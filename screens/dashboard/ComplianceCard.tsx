@@ -29,13 +29,16 @@ function DailyBars({ dailyCounts, today }: Pick<Dashboard, 'dailyCounts' | 'toda
     <View aria-hidden className="h-20 max-w-64 flex-1 flex-row gap-1.5">
       {dailyCounts.map((counts, index) => {
         const date = addDays(today, index + 1 - dailyCounts.length);
+        const percent = getCompliancePercent(counts);
         return (
           <View key={date} className="flex-1 items-center gap-1">
             <View className="w-full flex-1 justify-end">
-              <View className="absolute inset-0 rounded-md bg-surface opacity-15" />
+              {percent !== null && (
+                <View className="absolute inset-0 rounded-md bg-surface opacity-10" />
+              )}
               <View
-                className={clsx('rounded-md bg-surface', date !== today && 'opacity-50')}
-                style={{ height: `${getCompliancePercent(counts) ?? 0}%` }}
+                className={clsx('min-h-1 rounded-md bg-surface', date !== today && 'opacity-50')}
+                style={{ height: `${percent ?? 0}%` }}
               />
             </View>
             <Typography variant="micro" color="surface">

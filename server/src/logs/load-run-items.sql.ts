@@ -6,7 +6,8 @@ export interface AnsweredItem {
   answer: Answer;
 }
 
-export type WithAnsweredItems<Base extends Run> = Base & { answeredItems: AnsweredItem[] };
+/** Keyed by `getVersionKey`. */
+export type ItemsByVersion = Map<string, TemplateItem[]>;
 
 type VersionRow = Pick<TemplateVersion, 'templateId' | 'version' | 'items'>;
 
@@ -18,26 +19,21 @@ function getVersionKey(templateId: string, version: number): string {
   return `${templateId} ${version}`;
 }
 
-/** Pairs each answer with its item in the template version that the run's author saw. */
-export async function loadAnsweredItems<Base extends Run>(
-  database: EntityManager,
-  runs: Base[],
-): Promise<WithAnsweredItems<Base>[]> {
+/** Loads the items of the template versions that the authors of `runs` saw. */
+export async function loadRunItems(database: EntityManager, runs: Run[]): Promise<ItemsByVersion> {
   const rows = await database.query<VersionRow[]>(LOAD_ITEMS_SQL, [
     runs.map(run => run.templateId),
     runs.map(run => run.templateVersion),
   ]);
-  const itemsByVersionKey = new Map(
-    rows.map(row => [getVersionKey(row.templateId, row.version), row.items]),
-  );
+  return new Map(rows.map(row => [getVersionKey(row.templateId, row.version), row.items]));
+}
 
-  return runs.map(run => {
-    const items = itemsByVersionKey.get(getVersionKey(run.templateId, run.templateVersion)) ?? [];
-    const answersByItemId = new Map(run.answers.map(answer => [answer.itemId, answer]));
-    const answeredItems = items.flatMap(item => {
-      const answer = answersByItemId.get(item.id);
-      return answer ? [{ item, answer }] : [];
-    });
-    return { ...run, answeredItems };
+/** Pairs each answer of `run` with its item, in item order. */
+export function listAnsweredItems(run: Run, itemsByVersion: ItemsByVersion): AnsweredItem[] {
+  const items = itemsByVersion.get(getVersionKey(run.templateId, run.templateVersion)) ?? [];
+  const answersByItemId = new Map(run.answers.map(answer => [answer.itemId, answer]));
+  return items.flatMap(item => {
+    const answer = answersByItemId.get(item.id);
+    return answer ? [{ item, answer }] : [];
   });
 }

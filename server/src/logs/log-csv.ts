@@ -9,7 +9,7 @@ import {
   type TemperatureUnit,
 } from '@sidetowel/shared';
 import { stringify, type Options } from 'csv-stringify/sync';
-import type { AnsweredItem, WithAnsweredItems } from './load-run-items.sql';
+import { listAnsweredItems, type AnsweredItem, type ItemsByVersion } from './load-run-items.sql';
 
 const COLUMNS = [
   'Location',
@@ -33,21 +33,24 @@ const COLUMNS = [
 ] as const;
 
 type Cell = string | number | null | undefined;
-type CsvRow = Partial<Record<(typeof COLUMNS)[number], Cell>>;
+type CsvCells = Partial<Record<(typeof COLUMNS)[number], Cell>>;
 
 const CSV_OPTIONS: Options = {
-  columns: COLUMNS,
   record_delimiter: 'windows',
-  // With a CRLF delimiter, a lone line feed in a note would not be quoted.
-  quoted_match: /[\r\n]/,
+  // Quotes a lone line feed too, which setting `record_delimiter` would turn off.
+  quote_record_delimiter: true,
   // Prefixes an apostrophe to text that a spreadsheet would evaluate. Numbers are not affected.
   escape_formulas: true,
 };
 
 /** Excel needs the byte-order mark to read the file as UTF-8. */
-export const CSV_HEADER = stringify([], { ...CSV_OPTIONS, bom: true, header: true });
+export const CSV_HEADER = stringify([COLUMNS], { ...CSV_OPTIONS, bom: true });
 
-function getRunCells(run: LogEntry): CsvRow {
+function formatBoolean(value: boolean): string {
+  return value ? 'Yes' : 'No';
+}
+
+function getRunCells(run: LogEntry): CsvCells {
   const formatInstant = (instant: string) =>
     `${getLocalDate(instant, run.timeZone)} ${getLocalTime(instant, run.timeZone)}`;
   return {
@@ -71,41 +74,51 @@ function getValueCell({ item, answer }: AnsweredItem, run: LogEntry, unit: Tempe
   const { value, skipReason, attachmentId } = answer;
   if (skipReason != null) return RUN_FLAG_LABELS.skipped;
   if (typeof value === 'number') return toDisplayTemperature(value, unit);
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'boolean') return formatBoolean(value);
   if (item.type === 'photo' && attachmentId) {
     return run.pendingPhotoIds.includes(attachmentId) ? PENDING_PHOTO_LABEL : 'Photo attached';
   }
   return value;
 }
 
-function getTemperatureCells({ item, answer }: AnsweredItem, unit: TemperatureUnit): CsvRow {
-  if (item.type !== 'temp') return {};
+function getAnswerCells(
+  answeredItem: AnsweredItem,
+  run: LogEntry,
+  unit: TemperatureUnit,
+): CsvCells {
+  const { item, answer } = answeredItem;
   const convertLimit = (limit: number | null) =>
     limit === null ? null : toDisplayTemperature(limit, unit);
-  const outOfRangeText = answer.outOfRange ? 'Yes' : 'No';
   return {
-    Unit: `°${unit}`,
+    Item: item.label,
+    Value: getValueCell(answeredItem, run, unit),
+    Unit: item.type === 'temp' ? `°${unit}` : null,
     Minimum: convertLimit(item.minTemp),
     Maximum: convertLimit(item.maxTemp),
-    'Out of range': typeof answer.value === 'number' ? outOfRangeText : null,
+    'Out of range': typeof answer.value === 'number' ? formatBoolean(answer.outOfRange) : null,
+    Note: answer.skipReason ?? answer.correctiveNote,
   };
 }
 
-function listRunRows(run: WithAnsweredItems<LogEntry>, unit: TemperatureUnit): CsvRow[] {
+function listRunRows(
+  run: LogEntry,
+  answeredItems: AnsweredItem[],
+  unit: TemperatureUnit,
+): Cell[][] {
   const runCells = getRunCells(run);
+  const buildRow = (answerCells: CsvCells) =>
+    COLUMNS.map(column => answerCells[column] ?? runCells[column]);
   // A run of optional items can have no answer, and must still appear.
-  if (run.answeredItems.length === 0) return [runCells];
-  return run.answeredItems.map(answeredItem => ({
-    Item: answeredItem.item.label,
-    Value: getValueCell(answeredItem, run, unit),
-    Note: answeredItem.answer.skipReason ?? answeredItem.answer.correctiveNote,
-    ...getTemperatureCells(answeredItem, unit),
-    ...runCells,
-  }));
+  if (answeredItems.length === 0) return [buildRow({})];
+  return answeredItems.map(answeredItem => buildRow(getAnswerCells(answeredItem, run, unit)));
 }
 
 /** One row per answer, with temperatures in `unit`. */
-export function formatCsvRows(runs: WithAnsweredItems<LogEntry>[], unit: TemperatureUnit): string {
-  const rows = runs.flatMap(run => listRunRows(run, unit));
+export function formatCsvRows(
+  runs: LogEntry[],
+  itemsByVersion: ItemsByVersion,
+  unit: TemperatureUnit,
+): string {
+  const rows = runs.flatMap(run => listRunRows(run, listAnsweredItems(run, itemsByVersion), unit));
   return stringify(rows, CSV_OPTIONS);
 }

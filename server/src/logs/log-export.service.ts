@@ -3,7 +3,7 @@ import type { LogFilters, TemperatureUnit } from '@sidetowel/shared';
 import { EntityManager } from 'typeorm';
 import type { Actor } from '../scope/actor';
 import { UserEntity } from '../users/entities/user.entity';
-import { loadAnsweredItems } from './load-run-items.sql';
+import { loadRunItems } from './load-run-items.sql';
 import { CSV_HEADER, formatCsvRows } from './log-csv';
 import { LogsService } from './logs.service';
 import type { RunQuery } from './run-conditions.sql';
@@ -31,7 +31,7 @@ export class LogExportService {
     let cursor: string | undefined;
     do {
       const page = await this.logs.fetchLogPage(query, { cursor, limit: EXPORT_PAGE_SIZE });
-      yield formatCsvRows(await loadAnsweredItems(this.database, page.items), unit);
+      yield formatCsvRows(page.items, await loadRunItems(this.database, page.items), unit);
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
   }

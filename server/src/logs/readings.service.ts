@@ -15,11 +15,11 @@ import { loadRunSummaries } from '../runs/load-run-summaries.sql';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TaskEntity } from '../tasks/entities/task.entity';
-import { loadAnsweredItems, type WithAnsweredItems } from './load-run-items.sql';
+import { listAnsweredItems, loadRunItems, type ItemsByVersion } from './load-run-items.sql';
 import { createRunQuery, restrictToLastDays, type RunQuery } from './run-conditions.sql';
 
-function listRunReadings(run: WithAnsweredItems<RunSummary>): Reading[] {
-  return run.answeredItems.flatMap(({ item, answer }) => {
+function listRunReadings(run: RunSummary, itemsByVersion: ItemsByVersion): Reading[] {
+  return listAnsweredItems(run, itemsByVersion).flatMap(({ item, answer }) => {
     if (typeof answer.value !== 'number') return [];
     return {
       runId: run.id,
@@ -87,6 +87,7 @@ export class ReadingsService {
   private async loadReadings(query: RunQuery): Promise<Reading[]> {
     const ids = (await query.select('run.id').getMany()).map(run => run.id);
     const runs = await loadRunSummaries(this.database, ids);
-    return (await loadAnsweredItems(this.database, runs)).flatMap(listRunReadings);
+    const itemsByVersion = await loadRunItems(this.database, runs);
+    return runs.flatMap(run => listRunReadings(run, itemsByVersion));
   }
 }
