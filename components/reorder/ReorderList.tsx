@@ -48,7 +48,7 @@ export function ReorderList<Item extends { id: string }>({
   );
 
   return (
-    <View>
+    <View className="rounded-card bg-flour">
       {items.map((item, index) => (
         <ReorderRow
           key={item.id}

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { SHADOWS } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { ArrowDownIcon, ArrowUpIcon, GripVerticalIcon } from '../icons';
@@ -33,7 +34,7 @@ function UnmemoizedReorderRow<Item extends { id: string }>({
   controller,
   renderItem,
 }: ReorderRowProps<Item>) {
-  const { gesture, rowStyle } = useRowDrag(controller, index);
+  const { gesture, rowStyle, shadowStyle } = useRowDrag(controller, index);
   const { id } = item;
 
   function storeHeight(event: LayoutChangeEvent) {
@@ -74,6 +75,7 @@ function UnmemoizedReorderRow<Item extends { id: string }>({
 
   return (
     <Animated.View style={rowStyle} onLayout={storeHeight}>
+      <Animated.View style={[StyleSheet.absoluteFill, SHADOWS.floating, shadowStyle]} />
       <RowFrame isFirst={index === 0} isLast={isLast}>
         {renderItem(item, { dragHandle, moveButtons })}
       </RowFrame>

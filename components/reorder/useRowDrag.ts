@@ -60,5 +60,9 @@ export function useRowDrag(
     return { zIndex: 0, transform: [{ translateY }, { scale: 1 }] };
   });
 
-  return { gesture, rowStyle };
+  const shadowStyle = useAnimatedStyle(() => ({
+    opacity: drag.get()?.fromIndex === index ? 1 : 0,
+  }));
+
+  return { gesture, rowStyle, shadowStyle };
 }

@@ -22,6 +22,7 @@ export const ItemList = memo(function ItemList({
   onMove,
 }: ItemListProps) {
   const { tempUnit } = useUser();
+  const canReorder = items.length > 1;
   const renderItem = useCallback(
     (item: TemplateItem, { dragHandle, moveButtons }: ReorderControls) => (
       <ListRow
@@ -30,10 +31,10 @@ export const ItemList = memo(function ItemList({
         titleLineCount={2}
         subtitle={describeItem(item, tempUnit)}
         onPress={() => onOpen(item)}
-        accessory={showsMoveButtons ? moveButtons : dragHandle}
+        accessory={canReorder && (showsMoveButtons ? moveButtons : dragHandle)}
       />
     ),
-    [showsMoveButtons, tempUnit, onOpen],
+    [canReorder, showsMoveButtons, tempUnit, onOpen],
   );
   return (
     <ReorderList
