@@ -65,6 +65,6 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 export function dropDatabase(databaseUrl: string): Promise<void> {
   return runMaintenanceStatement(
     databaseUrl,
-    `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
+    `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)}`,
   );
 }
