@@ -1,4 +1,4 @@
 import type { ComponentType } from 'react';
 
 /** The screen component of each route in `Routes`. */
-export type ScreenMap<Routes> = Partial<Record<keyof Routes, ComponentType>>;
+export type ScreenMap<Routes> = Record<keyof Routes, ComponentType>;

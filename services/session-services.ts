@@ -22,4 +22,10 @@ export class SessionServices {
     await this.syncEngine.enqueueRun(toRunSubmission(draft, submittedAt));
     void this.drafts.deleteSubmittedDraft(draft);
   }
+
+  /** Stops sending, and deletes the user's queue, drafts and their files. */
+  async eraseStoredRuns(): Promise<void> {
+    this.syncEngine.stop();
+    await Promise.all([this.syncEngine.discardAllRuns(), this.drafts.discardAllDrafts()]);
+  }
 }

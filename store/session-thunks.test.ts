@@ -2,13 +2,14 @@ import { FakeApi } from '../dev/fake-api/fake-api';
 import { FAULTS } from '../dev/fake-api/faults';
 import { buildTask, FAKE_USERS } from '../dev/fake-api/seed-tables';
 import { createAppServices } from '../services/app-services';
-import { createMemoryDevice } from '../test/support/memory-device';
+import { getStoredFileName } from '../services/local-file';
+import { createMemoryDevice, PICKED_PHOTO } from '../test/support/memory-device';
 import { buildDraft } from '../test/support/sync-fixtures';
 import { api } from './api';
 import { createStore } from './create-store';
 import { profileApi } from './endpoints/profile';
 import { tasksApi } from './endpoints/tasks';
-import { restoreSession, signOut, startSession } from './session-thunks';
+import { eraseAccountFromDevice, restoreSession, signOut, startSession } from './session-thunks';
 
 const { getTask } = tasksApi.endpoints;
 
@@ -100,5 +101,34 @@ describe('signing out', () => {
     await signIn(FAKE_USERS.manager);
     await jest.advanceTimersByTimeAsync(500);
     expect(findCachedTask(task)).toBeUndefined();
+  });
+});
+
+describe('erasing an account from the device', () => {
+  async function storeDraftAndQueuedRun() {
+    const [draft, submittedDraft] = [buildDraft(), buildDraft()].map(baseDraft => {
+      const photo = { ...PICKED_PHOTO, id: device.createUuid(), kind: 'photo' };
+      device.storedFiles.set(getStoredFileName(photo), 'photo');
+      return { ...baseDraft, extraFiles: [photo] };
+    });
+    fakeApi.setFault(FAULTS.networkError);
+    await services.session.drafts.saveDraft(draft);
+    await services.session.submitDraft(submittedDraft, new Date().toISOString());
+  }
+
+  test('deletes its session, queue, drafts and photos', async () => {
+    await storeDraftAndQueuedRun();
+    await store.dispatch(eraseAccountFromDevice());
+    expect([...device.storedValues.keys(), ...device.storedFiles.keys()]).toEqual([]);
+    expect(device.token).toBeNull();
+  });
+
+  test("keeps another user's queue and photos", async () => {
+    await storeDraftAndQueuedRun();
+    await signIn(FAKE_USERS.manager);
+    await store.dispatch(eraseAccountFromDevice());
+    await signIn(FAKE_USERS.staff);
+    expect(store.getState().sync.runs).toHaveLength(1);
+    expect(device.storedFiles.size).toBe(2);
   });
 });

@@ -102,3 +102,18 @@ export const signOut =
     void ignoreFailure(client.sendRequest({ method: 'POST', url: API_PATHS.signOut }));
     return dispatch(endSession());
   };
+
+/** Ends the session of an account that the server has deleted, and leaves none of its data. */
+export const eraseAccountFromDevice =
+  (): AppThunk =>
+  async (dispatch, _getState, { session }) => {
+    await Promise.all([session?.eraseStoredRuns(), dispatch(endSession())]);
+  };
+
+/** Drops every cached query result. The session, queue and drafts are not affected. */
+export const resetQueryCache =
+  (): AppThunk =>
+  (dispatch, _getState, { device }) => {
+    dispatch(api.util.resetApiState());
+    return clearQueryCache(device.storage);
+  };

@@ -64,6 +64,10 @@ export class DraftStore {
     await deleteLocalFiles(this.device.files, listDraftFiles(draft));
   }
 
+  async discardAllDrafts(): Promise<void> {
+    for (const draft of [...this.drafts.values()]) await this.discardDraft(draft);
+  }
+
   private deleteRecord(draft: RunDraft): Promise<void> {
     this.drafts.delete(getDraftId(draft));
     return this.store.deleteRecord(getDraftId(draft));

@@ -89,6 +89,10 @@ export class SyncEngine {
     await this.queue.deleteRecord(runId).finally(() => this.handleChange());
   }
 
+  async discardAllRuns(): Promise<void> {
+    for (const { run } of this.queue.listRecords()) await this.discardRun(run.id);
+  }
+
   private handleConnectivity(isOnline: boolean): void {
     if (!isOnline) {
       this.connection?.abort();
