@@ -1,32 +1,22 @@
 import 'reflect-metadata';
-import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import { toFieldErrors } from '@sidetowel/shared';
 import helmet from 'helmet';
 import { pino } from 'pino';
 import { DataSource } from 'typeorm';
 import { AppModule } from './app.module';
 import { ErrorResponseFilter } from './common/error-response.filter';
-import { InvalidFieldsException } from './common/exceptions';
 import { createNestLogger, createRequestLogger } from './common/logging';
+import { RequestValidationPipe } from './common/request-validation.pipe';
 import { migrateDatabase } from './database/migrate';
+import { serveOpenApi } from './open-api';
 import type { ServerOptions } from './server-options';
 
 // Fits a run of 200 answers with a 5,000-character note each, at three bytes a character.
 const MAX_JSON_BODY_SIZE = '4mb';
 
-function serveOpenApi(app: NestExpressApplication): void {
-  const config = new DocumentBuilder()
-    .setTitle('Sidetowel API')
-    .addBearerAuth({ type: 'http', bearerFormat: 'session token' })
-    .addSecurityRequirements('bearer')
-    .build();
-  SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, config), {
-    jsonDocumentUrl: 'openapi.json',
-  });
-}
+// Upgrading requests to HTTPS would leave /docs without its assets on a plain HTTP server.
+const HELMET_OPTIONS = { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } };
 
 /** Connects to the database, migrates it, and returns the server, which is not yet listening. */
 export async function createServer(options: ServerOptions): Promise<NestExpressApplication> {
@@ -38,14 +28,10 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   });
   await migrateDatabase(app.get(DataSource));
   app.set('trust proxy', options.settings.trustedProxyCount);
-  app.use(createRequestLogger(logger), helmet());
+  app.use(createRequestLogger(logger), helmet(HELMET_OPTIONS));
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
   app.useGlobalFilters(new ErrorResponseFilter());
-  app.useGlobalPipes(
-    new StandardSchemaValidationPipe({
-      exceptionFactory: issues => new InvalidFieldsException(toFieldErrors(issues)),
-    }),
-  );
+  app.useGlobalPipes(new RequestValidationPipe());
   serveOpenApi(app);
   return app;
 }

@@ -70,6 +70,10 @@ export const PROTECTED_ROUTES = {
   'GET /templates/:id': [LOCATION_MEMBERS],
   'PATCH /templates/:id': [LOCATION_MANAGERS, () => ({ version: 1, title: 'Freezer temp' })],
   'GET /tasks': [EVERYONE],
+  'POST /tasks': [
+    LOCATION_MANAGERS,
+    ({ task: { templateId, locationId, dueAt } }) => ({ templateId, locationId, dueAt }),
+  ],
   'GET /tasks/counts': [EVERYONE],
   'GET /tasks/:id': [LOCATION_MEMBERS],
   'PATCH /tasks/:id': [LOCATION_MANAGERS, () => ({ assigneeId: null })],

@@ -15,6 +15,7 @@ import {
   type Attachment,
   type UploadAttachmentInput,
 } from '@sidetowel/shared';
+import { z } from 'zod';
 import { CurrentActor } from '../auth/decorators';
 import { RecordNotFoundException } from '../common/exceptions';
 import { IdParam } from '../common/id-param.decorator';
@@ -24,6 +25,12 @@ import { AttachmentsService } from './attachments.service';
 import { FileStore } from './file-store';
 import { THUMBNAIL_MIME_TYPE } from './process-image';
 import { UploadInterceptor } from './upload.interceptor';
+
+// Multer removes `file` from the body before validation, so only OpenAPI lists it as required.
+const uploadBodySchema = uploadAttachmentSchema
+  .extend({ file: z.file('Attach a file').optional() })
+  .meta({ required: ['file'] })
+  .default({});
 
 @Controller('attachments')
 export class AttachmentsController {
@@ -38,7 +45,7 @@ export class AttachmentsController {
   @UseInterceptors(UploadInterceptor, FileInterceptor('file'))
   uploadAttachment(
     @CurrentActor() actor: Actor,
-    @Body({ schema: uploadAttachmentSchema }) input: UploadAttachmentInput,
+    @Body({ schema: uploadBodySchema }) input: UploadAttachmentInput,
     @UploadedFile() file?: TemporaryFile,
   ): Promise<Attachment> {
     return this.uploads.storeUpload(actor, input, file);

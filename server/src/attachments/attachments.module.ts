@@ -6,7 +6,7 @@ import { AttachmentUploadService } from './attachment-upload.service';
 import { AttachmentsController } from './attachments.controller';
 import { AttachmentsService } from './attachments.service';
 import { FileStore } from './file-store';
-import { createUploadOptions } from './upload.interceptor';
+import { createUploadOptions } from './upload-options';
 
 @Module({
   imports: [MulterModule.registerAsync({ inject: [Settings], useFactory: createUploadOptions })],

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Attachment, AttachmentOwnerType } from '@sidetowel/shared';
+import { getAttachmentUrl, type Attachment, type AttachmentOwnerType } from '@sidetowel/shared';
 import { EntityManager, In, IsNull, Not, type FindOptionsWhere } from 'typeorm';
 import { Clock } from '../common/clock';
 import {
@@ -33,7 +33,7 @@ export function toAttachment({
     id,
     ownerType,
     ownerId,
-    url: `/attachments/${id}`,
+    url: getAttachmentUrl(id),
     received: storageKey !== null,
     name,
     mime,

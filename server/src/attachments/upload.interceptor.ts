@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import {
   Injectable,
@@ -7,33 +6,15 @@ import {
   type ExecutionContext,
   type NestInterceptor,
 } from '@nestjs/common';
-import type { MulterModuleOptions } from '@nestjs/platform-express';
-import { ATTACHMENT_LIMITS, MEGABYTE } from '@sidetowel/shared';
+import { ATTACHMENT_LIMITS } from '@sidetowel/shared';
 import type { Request } from 'express';
-import { diskStorage } from 'multer';
 import { lastValueFrom, of, type Observable } from 'rxjs';
 import { InvalidFieldsException } from '../common/exceptions';
-import type { Settings } from '../config/settings';
-import { getTemporaryDirectory } from './file-store';
 
 const { photo, file, video } = ATTACHMENT_LIMITS;
 const TOO_LARGE_MESSAGE =
   `This file is too large. The limit is ${photo.maxMegabytes} MB for a photo, ` +
   `${file.maxMegabytes} MB for a file and ${video.maxMegabytes} MB for a video`;
-
-/** Streams an upload to a temporary file, so that its size does not affect memory. */
-export function createUploadOptions(settings: Settings): MulterModuleOptions {
-  const directory = getTemporaryDirectory(settings);
-  return {
-    storage: diskStorage({
-      destination: (_request, _file, callback) =>
-        mkdir(directory, { recursive: true }, error => callback(error, directory)),
-    }),
-    defParamCharset: 'utf8',
-    // One byte more than the largest limit, so that a file of exactly that size is accepted.
-    limits: { fileSize: video.maxMegabytes * MEGABYTE + 1, files: 1, fields: 10 },
-  };
-}
 
 /** Wraps `FileInterceptor`: names the size limits, and removes the temporary file afterwards. */
 @Injectable()

@@ -71,3 +71,8 @@ test.each([
   await server.app.get(SessionsService).deleteExpiredSessions();
   expect(await server.database.countBy(SessionEntity, { userId: user.id })).toBe(expectedCount);
 });
+
+test('a token in the URL gets 401', async () => {
+  const { token } = await createOwner(server);
+  expect((await server.createClient().get('/me', { access_token: token })).status).toBe(401);
+});

@@ -1,7 +1,7 @@
-import { verify } from '@node-rs/argon2';
 import type { EntityManager } from 'typeorm';
 import { InvalidFieldsException } from '../common/exceptions';
 import { UserEntity } from '../users/entities/user.entity';
+import { verifySecret } from './secrets';
 
 /** A wrong `password` is a 422, because the app answers a 401 by signing out. */
 export async function requirePassword(
@@ -10,6 +10,6 @@ export async function requirePassword(
   password: string,
 ): Promise<void> {
   const { passwordHash } = await database.findOneByOrFail(UserEntity, { id: userId });
-  if (!(await verify(passwordHash, password)))
+  if (!(await verifySecret(passwordHash, password)))
     throw new InvalidFieldsException({ password: 'This is not your current password' });
 }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   formatDate,
   getLocalDate,
+  listReferencedAttachmentIds,
   type CreateDocumentInput,
   type DocumentDetail,
   type DocumentListQuery,
@@ -78,10 +79,10 @@ export class DocumentsService {
   }
 
   async createDocument(actor: Actor, input: CreateDocumentInput): Promise<DocumentDetail> {
-    const { attachmentIds = [], ...fields } = input;
+    const attachmentIds = listReferencedAttachmentIds(input);
     const { orgId } = await this.scope.getRecord(actor, LocationEntity, input.locationId);
     const id = await this.database.transaction(async transaction => {
-      const document = await saveDocument(transaction, { ...fields, orgId });
+      const document = await saveDocument(transaction, { ...input, orgId });
       const owner = toAttachmentOwner(document);
       await this.attachments.setAttachments(transaction, actor, owner, attachmentIds);
       return document.id;
@@ -108,8 +109,10 @@ export class DocumentsService {
   async renewDocument(
     actor: Actor,
     id: string,
-    { expiresAt, attachmentIds = [] }: RenewDocumentInput,
+    input: RenewDocumentInput,
   ): Promise<DocumentDetail> {
+    const { expiresAt } = input;
+    const attachmentIds = listReferencedAttachmentIds(input);
     await this.database.transaction(async transaction => {
       const document = await this.scope.getRecord(actor, DocumentEntity, id, transaction);
       if (expiresAt <= document.expiresAt) {

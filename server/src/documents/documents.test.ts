@@ -184,3 +184,23 @@ test('erasing a member’s documents leaves other members’ cards', async () =>
   );
   expect(await listAll(owner, '/documents')).toMatchObject([{ id: card.id }]);
 });
+
+describe('fileUrl', () => {
+  test('attaches an upload to a new document', async () => {
+    const { url } = await uploadPdf(manager);
+    expect((await createDocument(manager, location, { fileUrl: url })).fileUrl).toBe(url);
+  });
+
+  test('attaches an upload to a renewed document', async () => {
+    const { id } = await createDocument(manager, location);
+    const { url } = await uploadPdf(manager);
+    const input = { expiresAt: '2030-01-01', fileUrl: url };
+    expect((await manager.post(`/documents/${id}/renew`, input)).body.fileUrl).toBe(url);
+  });
+
+  test('gets 422 unless it is the url of an upload', async () => {
+    const input = { locationId: location.id, kind: 'license', expiresAt: '2030-01-01' };
+    const { body } = await manager.post('/documents', { ...input, fileUrl: 'scan.pdf' });
+    expect(Object.keys(body.fields)).toEqual(['fileUrl']);
+  });
+});

@@ -11,6 +11,7 @@ import { InvalidFieldsException } from '../common/exceptions';
 import { DocumentEntity } from '../documents/entities/document.entity';
 import { EquipmentEntity } from '../equipment/entities/equipment.entity';
 import { GenerationService } from '../generation/generation.service';
+import { lockReminders } from '../reminders/reminder-lock';
 import { TaskRunEntity } from '../runs/entities/task-run.entity';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
@@ -66,6 +67,7 @@ export class LocationDeletionService {
       await removeLocationReferences(transaction, location);
       // A run locks its task and then the location. The same order here avoids a deadlock.
       await transaction.delete(TaskEntity, { locationId });
+      await lockReminders(transaction);
       await transaction.delete(LocationEntity, locationId);
       await this.attachments.markDeleted(transaction, { orgId, locationId });
     });

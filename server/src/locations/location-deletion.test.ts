@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
+import { receiveMail } from '../../../test/support/accounts';
 import { requireBody } from '../../../test/support/api-client';
 import {
   buildRun,
@@ -159,6 +160,12 @@ describe('invites', () => {
     await createInvite([downtown.id]);
     await deleteDowntown();
     expect(await listAll(owner, '/invites')).toEqual([]);
+  });
+
+  test('the undelivered mail of a revoked invite is not sent', async () => {
+    const { contact } = await createInvite([downtown.id]);
+    await deleteDowntown();
+    expect(await receiveMail(server, contact)).toBeUndefined();
   });
 });
 

@@ -14,14 +14,19 @@ const UPDATE_USERS_SQL = `
   UPDATE users SET location_ids = array_remove(location_ids, $2)
   WHERE org_id = $1 AND $2 = ANY(location_ids)`;
 
+// An undelivered message would hold the code of a deleted invite.
 const DELETE_ORPHANED_INVITES_SQL = `
-  DELETE FROM invites WHERE org_id = $1 AND location_ids = ARRAY[$2::uuid]`;
+  WITH deleted_invite AS (
+    DELETE FROM invites WHERE org_id = $1 AND location_ids = ARRAY[$2::uuid]
+    RETURNING contact, status
+  )
+  DELETE FROM outbox_messages
+  WHERE org_id = $1 AND recipient IN (SELECT contact FROM deleted_invite WHERE status = 'sent')`;
 
 const UPDATE_INVITES_SQL = `
   UPDATE invites SET location_ids = array_remove(location_ids, $2)
   WHERE org_id = $1 AND $2 = ANY(location_ids)`;
 
-// Invites precede users, so that a member whose acceptance is committing is updated too.
 const STATEMENTS = [
   UPDATE_TEMPLATES_SQL,
   DELETE_ORPHANED_INVITES_SQL,

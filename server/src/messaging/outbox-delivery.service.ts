@@ -1,4 +1,4 @@
-import { Inject, Injectable, Logger } from '@nestjs/common';
+import { Inject, Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { MINUTE_MS } from '@sidetowel/shared';
 import { EntityManager, LessThanOrEqual } from 'typeorm';
@@ -21,8 +21,9 @@ type SendMessage<MessageChannel extends Channel> = (
 
 /** Delivers at least once. Each channel has its own job, so an outage of one delays no other. */
 @Injectable()
-export class OutboxDeliveryService {
+export class OutboxDeliveryService implements OnModuleDestroy {
   private readonly logger = new Logger(OutboxDeliveryService.name);
+  private isShuttingDown = false;
 
   constructor(
     private readonly database: EntityManager,
@@ -31,6 +32,11 @@ export class OutboxDeliveryService {
     @Inject(SmsSender) private readonly smsSender: SmsSender | null,
     @Inject(PushSender) private readonly pushSender: PushSender | null,
   ) {}
+
+  /** Shutdown waits for running jobs, which must therefore stop after their current batch. */
+  onModuleDestroy(): void {
+    this.isShuttingDown = true;
+  }
 
   @Cron(CronExpression.EVERY_5_SECONDS, { waitForCompletion: true })
   async deliverMail(): Promise<void> {
@@ -71,7 +77,7 @@ export class OutboxDeliveryService {
     channel: MessageChannel,
     sendMessage: SendMessage<MessageChannel>,
   ): Promise<void> {
-    for (;;) {
+    while (!this.isShuttingDown) {
       const now = this.clock.now();
       const batch = await claimMessages(this.database, channel, {
         now,

@@ -188,3 +188,14 @@ test('keeps a subject with a line break in one header', async () => {
 
   expect(listMessagesTo(server, recipient)).toMatchObject([{ title: 'Cooler Note: warm' }]);
 });
+
+test('claims no further batch once shutdown has begun', async () => {
+  const { app } = await server.startInstance();
+  const delivery = app.get(OutboxDeliveryService);
+  await Promise.all(Array.from({ length: 8 }, enqueueSms));
+  sendSms.mockImplementation(async () => delivery.onModuleDestroy());
+
+  await delivery.deliverSms();
+
+  expect(await countRows()).toBe(3);
+});

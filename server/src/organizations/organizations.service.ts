@@ -4,6 +4,7 @@ import { EntityManager, In } from 'typeorm';
 import { AttachmentsService } from '../attachments/attachments.service';
 import { InvalidFieldsException } from '../common/exceptions';
 import { LocationEntity } from '../locations/entities/location.entity';
+import { lockReminders } from '../reminders/reminder-lock';
 import type { Actor } from '../scope/actor';
 import { TaskEntity } from '../tasks/entities/task.entity';
 import { TemplateEntity } from '../templates/entities/template.entity';
@@ -35,6 +36,7 @@ export class OrganizationsService {
       await transaction.delete(TemplateEntity, { orgId });
       await transaction.delete(TaskEntity, { locationId: In(locations.map(({ id }) => id)) });
 
+      await lockReminders(transaction);
       // Foreign keys delete every other record except the attachments.
       await transaction.delete(OrganizationEntity, orgId);
       await this.attachments.markDeleted(transaction, { orgId });

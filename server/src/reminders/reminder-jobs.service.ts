@@ -8,10 +8,8 @@ import { claimRunEvents } from './claim-run-events.sql';
 import { findRecipients } from './find-recipients';
 import { findTaskEvents } from './find-task-events.sql';
 import { ReminderDispatchService } from './reminder-dispatch.service';
+import { lockReminders } from './reminder-lock';
 import { deleteRemindersBefore, insertEvents, insertReminders } from './write-reminders.sql';
-
-/** Servers run these jobs in turn. Two at once could split one minute's events into two messages. */
-const LOCK_JOBS_SQL = "SELECT pg_advisory_xact_lock(hashtext('sidetowel.reminders'))";
 
 @Injectable()
 export class ReminderJobsService {
@@ -25,7 +23,7 @@ export class ReminderJobsService {
   @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
   async createReminders(): Promise<void> {
     await this.database.transaction(async transaction => {
-      await transaction.query(LOCK_JOBS_SQL);
+      await lockReminders(transaction);
       const now = this.clock.now();
       const foundEvents = [
         ...(await findTaskEvents(transaction, now)),
@@ -48,7 +46,7 @@ export class ReminderJobsService {
   async deleteOldReminders(): Promise<void> {
     const cutoff = new Date(this.clock.now().getTime() - REMINDER_RETENTION_DAYS * DAY_MS);
     await this.database.transaction(async transaction => {
-      await transaction.query(LOCK_JOBS_SQL);
+      await lockReminders(transaction);
       await deleteRemindersBefore(transaction, cutoff);
     });
   }

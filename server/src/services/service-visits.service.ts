@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   addDays,
   getLocalDate,
+  listReferencedAttachmentIds,
   MAX_ATTACHMENTS,
   type MarkServiceDoneInput,
   type ServiceVisit,
@@ -68,7 +69,7 @@ export class ServiceVisitsService {
       relations: { location: true, vendor: true },
     });
     const today = getLocalDate(this.clock.now(), location.timeZone);
-    const { date = today, attachmentIds = [] } = input;
+    const { date = today } = input;
     if (date > today) throw new InvalidFieldsException({ date: 'Choose today or an earlier date' });
 
     const visit =
@@ -84,7 +85,7 @@ export class ServiceVisitsService {
       ownerId: visit.id,
       locationId: location.id,
     };
-    await this.addAttachments(transaction, actor, owner, attachmentIds);
+    await this.addAttachments(transaction, actor, owner, listReferencedAttachmentIds(input));
     await this.recalculateDates(transaction, serviceId);
   }
 

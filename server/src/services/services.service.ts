@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   getDefaultIntervalDays,
   getLocalDate,
+  listReferencedAttachmentIds,
   type CreateServiceInput,
   type Page,
   type Service,
@@ -74,7 +75,8 @@ export class ServicesService {
   }
 
   async createService(actor: Actor, input: CreateServiceInput): Promise<ServiceDetail> {
-    const { attachmentIds = [], lastDoneAt, ...fields } = input;
+    const { lastDoneAt, ...fields } = input;
+    const attachmentIds = listReferencedAttachmentIds(input);
     const { orgId, timeZone } = await this.scope.getRecord(actor, LocationEntity, input.locationId);
     if (input.vendorId) await this.vendors.getVisibleVendor(actor, input.vendorId);
 

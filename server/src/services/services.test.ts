@@ -191,3 +191,15 @@ test('search covers the vendor’s name', async () => {
   await createService(owner, location);
   expect(await listAll(owner, '/services', { search: 'polar' })).toMatchObject([{ id }]);
 });
+
+test('fileUrl attaches an upload to a new service', async () => {
+  const { url } = await uploadPdf(owner);
+  expect((await createService(owner, location, { fileUrl: url })).fileUrl).toBe(url);
+});
+
+test('attachmentId attaches an upload to a visit', async () => {
+  const service = await createService(owner, location);
+  const { id, url } = await uploadPdf(owner);
+  const { body } = await owner.post(`/services/${service.id}/done`, { attachmentId: id });
+  expect(body.fileUrl).toBe(url);
+});

@@ -1,11 +1,13 @@
 import { Module } from '@nestjs/common';
 import { GenerationModule } from '../generation/generation.module';
+import { OneOffTasksController } from './one-off-tasks.controller';
+import { OneOffTasksService } from './one-off-tasks.service';
 import { TemplatesController } from './templates.controller';
 import { TemplatesService } from './templates.service';
 
 @Module({
   imports: [GenerationModule],
-  controllers: [TemplatesController],
-  providers: [TemplatesService],
+  controllers: [TemplatesController, OneOffTasksController],
+  providers: [TemplatesService, OneOffTasksService],
 })
 export class TemplatesModule {}

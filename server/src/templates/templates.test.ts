@@ -4,7 +4,9 @@ import {
   createMember,
   createOrganization,
   createOwner,
+  createTask,
   createTemplate,
+  submitRun,
   updateTemplate,
 } from '../../../test/support/factories';
 import { createEquipment } from '../../../test/support/facility-factories';
@@ -160,5 +162,20 @@ describe('a manager', () => {
     template = await createTemplate(owner, [downtown.id, airport.id]);
     expect((await manager.get(`/templates/${template.id}`)).status).toBe(200);
     expect((await patchTemplate({ locationIds: [downtown.id] }, manager)).status).toBe(403);
+  });
+});
+
+describe('an item id chosen by the caller', () => {
+  test('identifies its answer and its readings', async () => {
+    const items = [{ id: 'Walk-in_1', label: 'Walk-in cooler', type: 'temp' }];
+    const run = await submitRun(owner, await createTask(owner, downtown, { items }));
+    const { body } = await owner.get('/logs/readings', { runId: run.id, itemId: 'Walk-in_1' });
+    expect(body.selectedReading).toMatchObject({ itemId: 'Walk-in_1', value: 38 });
+  });
+
+  test.each(['', 'x'.repeat(65), 'constructor', '__proto__'])('"%s" gets 422', async id => {
+    const input = buildTemplate([downtown.id], { items: [{ ...CHECK_ITEM, id }] });
+    const { body } = await owner.post('/templates', input);
+    expect(Object.keys(body.fields)).toEqual(['items.0.id']);
   });
 });

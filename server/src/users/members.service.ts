@@ -79,7 +79,7 @@ export class MembersService {
   async endMembership(transaction: EntityManager, member: UserEntity): Promise<void> {
     const { id, orgId, email } = member;
     await rejectLastOwner(transaction, member);
-    await transaction.update(UserEntity, id, { removedAt: this.clock.now() });
+    await transaction.update(UserEntity, id, { removedAt: this.clock.now(), passwordHash: '' });
     await transaction.delete(SessionEntity, { userId: id });
     await transaction.delete(PasswordResetEntity, { userId: id });
     await this.outbox.cancelMessagesTo(transaction, orgId, [email]);

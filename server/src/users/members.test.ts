@@ -119,6 +119,12 @@ describe('a removed member', () => {
     expect((await signIn(server, staff.user.email)).status).toBe(401);
   });
 
+  test('has no stored password hash', async () => {
+    await removeMember(manager, staff);
+    const user = await server.database.findOneBy(UserEntity, { id: staff.user.id });
+    expect(user.passwordHash).toBe('');
+  });
+
   test('keeps their name on their runs', async () => {
     const task = await createTask(owner, location);
     await submitRun(staff, task);

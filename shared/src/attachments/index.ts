@@ -1,2 +1,3 @@
 export * from './attachment';
 export * from './attachment-limits';
+export * from './attachment-references';

@@ -12,12 +12,12 @@ export const DASHBOARD_CARD_IDS = [
 ] as const;
 export type DashboardCardId = (typeof DASHBOARD_CARD_IDS)[number];
 
+const duplicateMessage = 'List each card once';
+
 export const dashboardLayoutSchema = z
   .array(z.object({ id: z.enum(DASHBOARD_CARD_IDS), hidden: z.boolean().default(false) }))
-  .refine(
-    cards => new Set(cards.map(card => card.id)).size === cards.length,
-    'List each card once',
-  );
+  .max(DASHBOARD_CARD_IDS.length, duplicateMessage)
+  .refine(cards => new Set(cards.map(card => card.id)).size === cards.length, duplicateMessage);
 export type DashboardLayout = z.output<typeof dashboardLayoutSchema>;
 
 /** Appends the cards that a saved layout does not list, as visible. */

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { attachmentIdListSchema, type Attachment } from '../attachments';
+import {
+  attachmentIdListSchema,
+  attachmentReferencesSchema,
+  type Attachment,
+} from '../attachments';
 import { createTextSchema, idSchema, MAX_NAME_LENGTH } from '../common';
 import { locationIdSchema, searchPageQuerySchema } from '../facility';
 import { calendarDateSchema, type CalendarDate } from '../time';
@@ -70,15 +74,15 @@ const documentFieldsSchema = z.object({
 export const createDocumentSchema = z.object({
   locationId: locationIdSchema,
   ...documentFieldsSchema.shape,
+  ...attachmentReferencesSchema.shape,
 });
 export type CreateDocumentInput = z.output<typeof createDocumentSchema>;
 
 export const updateDocumentSchema = documentFieldsSchema.partial();
 export type UpdateDocumentInput = z.output<typeof updateDocumentSchema>;
 
-export const renewDocumentSchema = documentFieldsSchema.pick({
-  expiresAt: true,
-  attachmentIds: true,
+export const renewDocumentSchema = attachmentReferencesSchema.extend({
+  expiresAt: calendarDateSchema,
 });
 export type RenewDocumentInput = z.output<typeof renewDocumentSchema>;
 

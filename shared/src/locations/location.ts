@@ -16,6 +16,7 @@ export interface Location {
 
 export const weekdayListSchema = z
   .array(z.int('Use 0 (Sunday) to 6 (Saturday)').min(0).max(6))
+  .max(7, 'List each weekday once')
   .overwrite(weekdays => [...new Set(weekdays)].sort());
 
 const locationFieldsSchema = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../common';
 import type { RunSummary } from '../runs/run';
-import type { TemplateItem } from '../templates/template';
+import { itemIdSchema, type TemplateItem } from '../templates/template';
 import type { CalendarDate } from '../time';
 
 export const READING_HISTORY_DAYS = 30;
@@ -21,7 +21,7 @@ export interface Reading extends RunFields, Pick<TemplateItem, 'label' | 'minTem
   correctiveNote: string | null;
 }
 
-export const readingHistoryQuerySchema = z.object({ runId: idSchema, itemId: idSchema });
+export const readingHistoryQuerySchema = z.object({ runId: idSchema, itemId: itemIdSchema });
 export type ReadingHistoryQuery = z.output<typeof readingHistoryQuerySchema>;
 
 /** The readings of one item at one location and piece of equipment, up to the day of a run. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, MAX_NOTE_LENGTH } from '../common';
 import { findLimitViolation, temperatureSchema } from '../temperature';
-import type { TemplateItem } from '../templates/template';
+import { itemIdSchema, type TemplateItem } from '../templates/template';
 
 export const MIN_NOTE_LENGTH = 5;
 
@@ -10,7 +10,7 @@ const SHORT_REASON_MESSAGE = `Give a reason of at least ${MIN_NOTE_LENGTH} chara
 const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 export const answerInputSchema = z.object({
-  itemId: idSchema,
+  itemId: itemIdSchema,
   /** A boolean for `check`, °F for `temp`, a string for `text`. */
   value: z.union([z.boolean(), z.number(), noteSchema]).nullish(),
   correctiveNote: noteSchema.nullish(),

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { attachmentIdListSchema, type Attachment } from '../attachments';
+import {
+  attachmentIdListSchema,
+  attachmentReferencesSchema,
+  type Attachment,
+} from '../attachments';
 import { createTextSchema, idSchema, MAX_NOTE_LENGTH } from '../common';
 import { locationIdSchema, searchPageQuerySchema } from '../facility';
 import { calendarDateSchema, type CalendarDate } from '../time';
@@ -60,6 +64,7 @@ const serviceFieldsSchema = z.object({
 export const createServiceSchema = z.object({
   locationId: locationIdSchema,
   ...serviceFieldsSchema.shape,
+  ...attachmentReferencesSchema.shape,
   /** Recorded as the first visit. */
   lastDoneAt: calendarDateSchema.nullish(),
 });
@@ -71,7 +76,7 @@ export type UpdateServiceInput = z.output<typeof updateServiceSchema>;
 export const markServiceDoneSchema = z.object({
   /** Defaults to the location's today. */
   date: calendarDateSchema.optional(),
-  attachmentIds: attachmentIdListSchema.optional(),
+  ...attachmentReferencesSchema.shape,
 });
 export type MarkServiceDoneInput = z.output<typeof markServiceDoneSchema>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, pageQuerySchema, queryBooleanSchema } from '../common';
 import { CATEGORIES } from '../templates/category';
-import { calendarDateSchema } from '../time';
+import { calendarDateSchema, instantSchema } from '../time';
 import { TASK_GROUPS } from './task-group';
 import { TASK_STATUSES } from './task-status';
 
@@ -39,6 +39,16 @@ export const taskListQuerySchema = taskFiltersSchema.extend({
   order: z.enum(['asc', 'desc']).default('asc'),
 });
 export type TaskListQuery = z.output<typeof taskListQuerySchema>;
+
+export const createTaskSchema = z.object({
+  /** The template whose content the task copies. */
+  templateId: idSchema,
+  locationId: idSchema,
+  /** Truncated to the minute. */
+  dueAt: instantSchema,
+  assigneeId: idSchema.nullish(),
+});
+export type CreateTaskInput = z.output<typeof createTaskSchema>;
 
 export const assignTaskSchema = z.object({ assigneeId: idSchema.nullable() });
 export type AssignTaskInput = z.output<typeof assignTaskSchema>;

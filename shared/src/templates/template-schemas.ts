@@ -20,7 +20,7 @@ import {
   MAX_INTERVAL_DAYS,
   type RecurrencePattern,
 } from './recurrence';
-import { ITEM_TYPES, MAX_TEMPLATE_ITEMS } from './template';
+import { ITEM_TYPES, itemIdSchema, MAX_TEMPLATE_ITEMS } from './template';
 
 /** A task cannot open before it has been generated. */
 export const MAX_OPENS_HOURS_BEFORE = (GENERATION_WINDOW_DAYS - 1) * 24;
@@ -33,7 +33,7 @@ function createIntegerSchema(min: number, max: number) {
 export const templateItemSchema = z
   .object({
     /** The server makes one for an item that has none. */
-    id: idSchema.optional(),
+    id: itemIdSchema.optional(),
     label: createRequiredTextSchema(MAX_LABEL_LENGTH, 'Say what to check'),
     type: z.enum(ITEM_TYPES, 'Choose a type'),
     minTemp: temperatureSchema.nullish(),

@@ -1,3 +1,4 @@
+import { createRequiredTextSchema } from '../common';
 import type { Role } from '../users/roles';
 import type { Category } from './category';
 import type { Schedule } from './recurrence';
@@ -6,6 +7,16 @@ export const ITEM_TYPES = ['check', 'temp', 'text', 'photo'] as const;
 export type ItemType = (typeof ITEM_TYPES)[number];
 
 export const MAX_TEMPLATE_ITEMS = 200;
+const MAX_ITEM_ID_LENGTH = 64;
+
+/**
+ * Unique within one template, so it need not be a UUID. The app uses it as an object key, which
+ * excludes inherited property names such as "constructor".
+ */
+export const itemIdSchema = createRequiredTextSchema(
+  MAX_ITEM_ID_LENGTH,
+  'Send the item’s id as text',
+).refine(id => !(id in Object.prototype), 'This id is reserved. Choose another');
 
 export interface TemplateItem {
   id: string;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, MAX_NAME_LENGTH } from '../common';
+import { createRequiredTextSchema, getMaxLengthMessage, MAX_NAME_LENGTH } from '../common';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
@@ -21,7 +21,7 @@ export const emailSchema = createRequiredTextSchema(254, 'Enter an email address
 export const currentPasswordSchema = z
   .string('Enter your password')
   .min(1, 'Enter your password')
-  .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters at most`);
+  .max(MAX_PASSWORD_LENGTH, getMaxLengthMessage(MAX_PASSWORD_LENGTH));
 
 export const newPasswordSchema = currentPasswordSchema.min(
   MIN_PASSWORD_LENGTH,

@@ -23,6 +23,7 @@ export class UserEntity extends OrganizationRecord {
   @Column('text', { nullable: true })
   phone!: string | null;
 
+  /** Empty once the membership has ended. */
   @Column('text')
   passwordHash!: string;
 
