@@ -45,8 +45,8 @@ export function ConfirmNameScreen({
     <FormScreen
       title={title}
       subtitle={name}
-      // Leaving cancels the deletion and loses no data, so it needs no confirmation.
-      form={{ ...form, dirty: false }}
+      form={form}
+      skipsDiscardPrompt
       submitLabel={title}
       submitVariant="destructive"
     >

@@ -16,6 +16,8 @@ interface FormScreenProps<Values extends FormikValues> extends StackScreenProps 
   footerNote?: ReactNode;
   /** For `children` that are themselves a scrolling list. */
   hasOwnScrollView?: boolean;
+  /** For a form that only confirms an action, so that leaving it loses no data. */
+  skipsDiscardPrompt?: boolean;
 }
 
 /** A form with its button at the bottom. It asks before losing changes. */
@@ -25,10 +27,11 @@ export function FormScreen<Values extends FormikValues>({
   submitVariant,
   footerNote,
   hasOwnScrollView,
+  skipsDiscardPrompt,
   children,
   ...screenProps
 }: FormScreenProps<Values>) {
-  useDiscardGuard(form.dirty, form.isSaved);
+  useDiscardGuard(form.dirty && !skipsDiscardPrompt, form.isSaved);
   return (
     <FormikProvider value={form}>
       <StackScreen {...screenProps}>

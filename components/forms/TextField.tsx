@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useState, type Ref } from 'react';
+import { useState, type Ref, type RefObject } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { Icon } from '../Icon';
@@ -9,6 +9,8 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
+  /** The field that the keyboard's return key moves to. */
+  nextFieldRef?: RefObject<TextInput | null>;
 }
 
 export function TextField({
@@ -20,10 +22,17 @@ export function TextField({
   accessory,
   onFocus,
   onBlur,
+  nextFieldRef,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const nextKeyProps: TextInputProps | undefined = nextFieldRef && {
+    enterKeyHint: 'next',
+    // The default blurs the field, which closes the keyboard between the two.
+    submitBehavior: 'submit',
+    onSubmitEditing: () => nextFieldRef.current?.focus(),
+  };
   return (
     <FieldFrame {...{ label, isLabelHidden, hint, error, accessory, isFocused }}>
       {icon && (
@@ -49,6 +58,7 @@ export function TextField({
           icon ? 'pl-2.5' : 'pl-4',
           inputProps.multiline ? 'max-h-48 min-h-24 text-body' : 'min-h-target text-input',
         )}
+        {...nextKeyProps}
         {...inputProps}
       />
     </FieldFrame>

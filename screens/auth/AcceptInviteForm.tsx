@@ -1,4 +1,6 @@
 import { acceptInviteSchema, type OpenInvitePreview } from '@sidetowel/shared';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormEmailField, FormPasswordField } from '../../components/forms/FormTextField';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -16,18 +18,26 @@ export interface OpenInviteProps {
 export function AcceptInviteForm({ code, preview }: OpenInviteProps) {
   const dispatch = useAppDispatch();
   const [acceptInvite] = useAcceptInviteMutation();
+  const emailRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
   const form = useApiForm({
     initialValues: { token: code, name: '', email: preview.email ?? '', password: '' },
     schema: acceptInviteSchema,
     save: async input => dispatch(startSession(await acceptInvite(input).unwrap())),
   });
+  const isEmailFixed = preview.email !== null;
 
   return (
     <FormScreen title="Your invite" form={form} submitLabel="Join the team">
       <InviteSummaryCard preview={preview} />
-      <FormNameField />
-      <FormEmailField hint="You will sign in with this" readOnly={preview.email !== null} />
-      <FormPasswordField isNew enterKeyHint="go" onSubmitEditing={form.submit} />
+      <FormNameField nextFieldRef={isEmailFixed ? passwordRef : emailRef} />
+      <FormEmailField
+        ref={emailRef}
+        nextFieldRef={passwordRef}
+        hint="You will sign in with this"
+        readOnly={isEmailFixed}
+      />
+      <FormPasswordField ref={passwordRef} isNew enterKeyHint="go" onSubmitEditing={form.submit} />
     </FormScreen>
   );
 }

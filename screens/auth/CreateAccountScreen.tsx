@@ -1,4 +1,6 @@
 import { signUpSchema } from '@sidetowel/shared';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { FormScreen } from '../../components/forms/FormScreen';
 import {
   FormEmailField,
@@ -16,6 +18,9 @@ import { FormNameField } from './FormNameField';
 export function CreateAccountScreen() {
   const dispatch = useAppDispatch();
   const [signUp] = useSignUpMutation();
+  const organizationRef = useRef<TextInput>(null);
+  const emailRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
   const form = useApiForm({
     initialValues: { name: '', organizationName: '', email: '', password: '' },
     schema: signUpSchema,
@@ -29,15 +34,17 @@ export function CreateAccountScreen() {
       form={form}
       submitLabel="Create account"
     >
-      <FormNameField />
+      <FormNameField nextFieldRef={organizationRef} />
       <FormTextField
+        ref={organizationRef}
+        nextFieldRef={emailRef}
         name="organizationName"
         label="Restaurant or company"
         icon={StoreIcon}
         autoCapitalize="words"
       />
-      <FormEmailField />
-      <FormPasswordField isNew enterKeyHint="go" onSubmitEditing={form.submit} />
+      <FormEmailField ref={emailRef} nextFieldRef={passwordRef} />
+      <FormPasswordField ref={passwordRef} isNew enterKeyHint="go" onSubmitEditing={form.submit} />
       <Notice message="Joining a team that already uses Sidetowel? Ask your manager for an invite instead." />
     </FormScreen>
   );

@@ -1,4 +1,6 @@
 import { RESET_CODE_LENGTH, RESET_CODE_TTL_MINUTES, resetPasswordSchema } from '@sidetowel/shared';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormPasswordField, FormTextField } from '../../components/forms/FormTextField';
 import { KeyRoundIcon, MailIcon } from '../../components/icons';
@@ -16,7 +18,7 @@ export function EnterResetCodeScreen() {
   const { email } = useRouteParams<'EnterResetCode'>();
   const [requestResetCode] = useRequestResetCodeMutation();
   const [resetPassword] = useResetPasswordMutation();
-
+  const passwordRef = useRef<TextInput>(null);
   const form = useApiForm({
     initialValues: { email, code: '', password: '' },
     schema: resetPasswordSchema,
@@ -43,8 +45,10 @@ export function EnterResetCodeScreen() {
         icon={KeyRoundIcon}
         inputMode="numeric"
         autoComplete="one-time-code"
+        nextFieldRef={passwordRef}
       />
       <FormPasswordField
+        ref={passwordRef}
         isNew
         label="New password"
         enterKeyHint="go"

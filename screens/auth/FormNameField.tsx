@@ -1,7 +1,8 @@
 import { FormTextField } from '../../components/forms/FormTextField';
+import type { TextFieldProps } from '../../components/forms/TextField';
 import { UserIcon } from '../../components/icons';
 
-export function FormNameField() {
+export function FormNameField({ nextFieldRef }: Pick<TextFieldProps, 'nextFieldRef'>) {
   return (
     <FormTextField
       name="name"
@@ -10,6 +11,7 @@ export function FormNameField() {
       icon={UserIcon}
       autoComplete="name"
       autoCapitalize="words"
+      nextFieldRef={nextFieldRef}
     />
   );
 }

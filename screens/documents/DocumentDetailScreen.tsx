@@ -6,6 +6,7 @@ import {
 } from '@sidetowel/shared';
 import { ActionButton } from '../../components/ActionButton';
 import { BellIcon, PaperclipIcon, RefreshCwIcon, UserIcon } from '../../components/icons';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
@@ -13,7 +14,7 @@ import { useUser } from '../../hooks/useUser';
 import { useDeleteDocumentMutation } from '../../store/endpoints/documents';
 import { DeleteRecordButton } from '../facility/DeleteRecordButton';
 import { FilesSection, SectionFallback } from '../facility/record-sections';
-import { RecordDetailScreen, RecordFallbackScreen } from '../facility/RecordDetailScreen';
+import { RecordDetailScreen } from '../facility/RecordDetailScreen';
 import { SummaryCard } from '../facility/SummaryCard';
 import { useLocalToday } from '../facility/useLocalToday';
 import {
@@ -32,7 +33,7 @@ export function DocumentDetailScreen() {
   const getToday = useLocalToday();
   const [deleteDocument] = useDeleteDocumentMutation();
   const { query, document } = useDocumentRecord(documentId);
-  if (!document) return <RecordFallbackScreen title="Document" query={query} />;
+  if (!document) return <FallbackScreen title="Document" query={query} />;
 
   const today = getToday(document.locationId);
   const status = getDocumentStatus(document, today);

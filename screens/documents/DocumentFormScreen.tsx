@@ -10,13 +10,14 @@ import { FormDateTimeField } from '../../components/forms/FormDateTimeField';
 import { FormSelectField } from '../../components/forms/FormSelectField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { BellIcon } from '../../components/icons';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
+import { useDefaultLocationId } from '../../hooks/useDefaultLocationId';
 import { useRouteParams } from '../../hooks/useNavigation';
 import {
   useCreateDocumentMutation,
   useUpdateDocumentMutation,
 } from '../../store/endpoints/documents';
-import { FormLocationField, useDefaultLocationId } from '../facility/FormLocationField';
-import { RecordFallbackScreen } from '../facility/RecordDetailScreen';
+import { FormLocationField } from '../facility/FormLocationField';
 import { RecordFormScreen } from '../facility/RecordFormScreen';
 import { useLocalToday } from '../facility/useLocalToday';
 import { useRecordForm } from '../facility/useRecordForm';
@@ -36,8 +37,8 @@ const KIND_OPTIONS = DOCUMENT_KINDS.map(kind => ({
 
 const NAME_PLACEHOLDERS: Record<DocumentKind, string> = {
   food_handler: DOCUMENT_KIND_LABELS.food_handler,
-  license: 'Such as Health permit',
-  other: 'Such as Liability insurance',
+  license: 'Such as “Health permit”',
+  other: 'Such as “Liability insurance”',
 };
 
 const COMMON_LEAD_DAYS = [7, 14, 30, 60, 90, 180];
@@ -80,6 +81,7 @@ function DocumentForm({ document }: { document: RenewableDocument | undefined })
   return (
     <RecordFormScreen
       title={document ? 'Edit document' : 'Add document'}
+      locationId={document?.locationId}
       form={form}
       filesLabel="Photo or scan"
       submitLabel="Save document"
@@ -123,6 +125,6 @@ function DocumentForm({ document }: { document: RenewableDocument | undefined })
 export function DocumentFormScreen() {
   const { documentId } = useRouteParams<'DocumentForm'>();
   const { query, document } = useDocumentRecord(documentId);
-  if (documentId && !document) return <RecordFallbackScreen title="Edit document" query={query} />;
+  if (documentId && !document) return <FallbackScreen title="Edit document" query={query} />;
   return <DocumentForm document={document} />;
 }

@@ -30,6 +30,7 @@ export function DocumentsScreen() {
   return (
     <RecordListScreen
       title="Documents"
+      recordType="document"
       searchLabel="Search documents"
       list={list}
       sections={groupByAttention(list.items, document => getStatus(document) !== 'valid')}
@@ -41,6 +42,7 @@ export function DocumentsScreen() {
         />
       )}
       filterChips={<DocumentFilterChips filters={filters} onChange={setFilters} />}
+      onClearFilterChips={() => setFilters({})}
       addAction={{
         label: 'Add a document',
         onPress: () => navigation.navigate('DocumentForm', { kind }),

@@ -6,11 +6,11 @@ import {
 } from '@sidetowel/shared';
 import { FormDateTimeField } from '../../components/forms/FormDateTimeField';
 import { HistoryIcon } from '../../components/icons';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { joinDetails } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
 import { useRouteParams } from '../../hooks/useNavigation';
 import { useRenewDocumentMutation } from '../../store/endpoints/documents';
-import { RecordFallbackScreen } from '../facility/RecordDetailScreen';
 import { RecordFormScreen } from '../facility/RecordFormScreen';
 import { useRecordForm } from '../facility/useRecordForm';
 import { useDocumentRecord } from './useDocumentRecord';
@@ -31,6 +31,7 @@ function RenewalForm({ document }: { document: RenewableDocument }) {
     <RecordFormScreen
       title="Renew"
       subtitle={joinDetails(document.name, document.holderName)}
+      locationId={document.locationId}
       form={form}
       filesLabel="New photo or scan"
       submitLabel="Save renewal"
@@ -53,6 +54,6 @@ function RenewalForm({ document }: { document: RenewableDocument }) {
 
 export function RenewDocumentScreen() {
   const { query, document } = useDocumentRecord(useRouteParams<'RenewDocument'>().documentId);
-  if (!document) return <RecordFallbackScreen title="Renew" query={query} />;
+  if (!document) return <FallbackScreen title="Renew" query={query} />;
   return <RenewalForm document={document} />;
 }

@@ -1,25 +1,22 @@
 import { canManage, formatDate } from '@sidetowel/shared';
 import { ActionButton } from '../../components/ActionButton';
 import { Badge } from '../../components/Badge';
-import { ArchiveIcon, ArchiveRestoreIcon, PlusIcon } from '../../components/icons';
+import { PlusIcon } from '../../components/icons';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useUser } from '../../hooks/useUser';
 import { api } from '../../store/api';
-import {
-  useDeleteEquipmentMutation,
-  useUpdateEquipmentMutation,
-} from '../../store/endpoints/equipment';
+import { useDeleteEquipmentMutation } from '../../store/endpoints/equipment';
 import { DeleteRecordButton } from '../facility/DeleteRecordButton';
 import { FilesSection, NotesSection } from '../facility/record-sections';
-import { RecordDetailScreen, RecordFallbackScreen } from '../facility/RecordDetailScreen';
-import { useConfirmedAction } from '../facility/useConfirmedAction';
+import { RecordDetailScreen } from '../facility/RecordDetailScreen';
 import { getEquipmentIcon } from './equipment-types';
 import { MaintenancePlan } from './MaintenancePlan';
 import { MaintenanceTasks } from './MaintenanceTasks';
+import { RetireButton, ReturnToServiceButton } from './retirement-buttons';
 import { useEquipmentRecord } from './useEquipmentRecord';
 
 export function EquipmentDetailScreen() {
@@ -27,28 +24,11 @@ export function EquipmentDetailScreen() {
   const dispatch = useAppDispatch();
   const { equipmentId } = useRouteParams<'EquipmentDetail'>();
   const canEdit = canManage(useUser());
-  const { showToast } = useFeedback();
-  const [updateEquipment] = useUpdateEquipmentMutation();
   const [deleteEquipment] = useDeleteEquipmentMutation();
-  const setRetired = (retired: boolean) => updateEquipment({ id: equipmentId, retired }).unwrap();
-  const [runConfirmedAction, isRetiring] = useConfirmedAction();
-  const [restoreEquipment, isRestoring] = useAsyncAction(async () => {
-    await setRetired(false);
-    showToast('Back in service');
-  });
   const { query, equipment } = useEquipmentRecord(equipmentId);
-  if (!equipment) return <RecordFallbackScreen title="Equipment" query={query} />;
+  if (!equipment) return <FallbackScreen title="Equipment" query={query} />;
 
   const { name, type, installDate, retired } = equipment;
-
-  const confirmRetirement = () =>
-    runConfirmedAction({
-      title: `Retire “${name}”?`,
-      message: 'Its tasks stop and its history is kept. You can return it to service later.',
-      confirmLabel: 'Retire',
-      successMessage: `${name} retired`,
-      action: () => setRetired(true),
-    });
 
   function refetchWithMaintenance() {
     dispatch(api.util.invalidateTags(['Task', 'Template']));
@@ -56,12 +36,7 @@ export function EquipmentDetailScreen() {
   }
 
   const mainButton = retired ? (
-    <ActionButton
-      label="Return to service"
-      icon={ArchiveRestoreIcon}
-      isLoading={isRestoring}
-      onPress={restoreEquipment}
-    />
+    <ReturnToServiceButton equipment={equipment} />
   ) : (
     <ActionButton
       label="Add maintenance"
@@ -79,16 +54,7 @@ export function EquipmentDetailScreen() {
       mainButton={canEdit && mainButton}
       removalButton={
         <>
-          {!retired && (
-            <ActionButton
-              label="Retire equipment"
-              icon={ArchiveIcon}
-              variant="destructiveText"
-              size="small"
-              isLoading={isRetiring}
-              onPress={confirmRetirement}
-            />
-          )}
+          {!retired && <RetireButton equipment={equipment} />}
           {query.currentData?.deletable && (
             <DeleteRecordButton
               label="Delete equipment"

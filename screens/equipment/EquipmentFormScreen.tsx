@@ -1,14 +1,15 @@
 import { createEquipmentSchema, type Equipment } from '@sidetowel/shared';
 import { FormDateTimeField } from '../../components/forms/FormDateTimeField';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
+import { useDefaultLocationId } from '../../hooks/useDefaultLocationId';
 import { useRouteParams } from '../../hooks/useNavigation';
 import {
   useCreateEquipmentMutation,
   useUpdateEquipmentMutation,
 } from '../../store/endpoints/equipment';
-import { FormLocationField, useDefaultLocationId } from '../facility/FormLocationField';
+import { FormLocationField } from '../facility/FormLocationField';
 import { FormPresetField } from '../facility/FormPresetField';
-import { RecordFallbackScreen } from '../facility/RecordDetailScreen';
 import { RecordFormScreen } from '../facility/RecordFormScreen';
 import { useLocalToday } from '../facility/useLocalToday';
 import { useRecordForm } from '../facility/useRecordForm';
@@ -42,12 +43,13 @@ function EquipmentForm({ equipment }: { equipment: Equipment | undefined }) {
   return (
     <RecordFormScreen
       title={equipment ? 'Edit equipment' : 'Add equipment'}
+      locationId={equipment?.locationId}
       form={form}
       filesLabel="Manual, warranty or data plate"
       submitLabel="Save equipment"
     >
       {!equipment && <FormLocationField />}
-      <FormTextField name="name" label="Name" placeholder="Such as Walk-in cooler" />
+      <FormTextField name="name" label="Name" placeholder="Such as “Walk-in cooler”" />
       <FormPresetField
         name="type"
         label="Type"
@@ -76,7 +78,6 @@ function EquipmentForm({ equipment }: { equipment: Equipment | undefined }) {
 export function EquipmentFormScreen() {
   const { equipmentId } = useRouteParams<'EquipmentForm'>();
   const { query, equipment } = useEquipmentRecord(equipmentId);
-  if (equipmentId && !equipment)
-    return <RecordFallbackScreen title="Edit equipment" query={query} />;
+  if (equipmentId && !equipment) return <FallbackScreen title="Edit equipment" query={query} />;
   return <EquipmentForm equipment={equipment} />;
 }

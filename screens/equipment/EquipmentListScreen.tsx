@@ -4,6 +4,7 @@ import { joinDetails, ListRow } from '../../components/lists/ListRow';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useSearchEquipmentInfiniteQuery } from '../../store/endpoints/equipment';
 import { RecordListScreen } from '../facility/RecordListScreen';
+import { RowCaption } from '../facility/RowCaption';
 import { useSearchableList } from '../facility/useSearchableList';
 import { getEquipmentIcon } from './equipment-types';
 
@@ -17,6 +18,7 @@ export function EquipmentListScreen() {
   return (
     <RecordListScreen
       title="Equipment"
+      recordType="equipment"
       searchLabel="Search equipment"
       list={list}
       sections={[
@@ -27,18 +29,16 @@ export function EquipmentListScreen() {
         <ListRow
           title={name}
           titleLineCount={2}
-          subtitle={joinDetails(
-            locationName,
-            type,
-            installDate && `Since ${installDate.slice(0, 4)}`,
-          )}
+          subtitle={joinDetails(type, installDate && `Since ${installDate.slice(0, 4)}`)}
           icon={getEquipmentIcon(type)}
           tone={retired ? 'neutral' : 'brand'}
           onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: id })}
-        />
+        >
+          <RowCaption text={locationName} />
+        </ListRow>
       )}
       addAction={{
-        label: 'Add equipment',
+        label: 'Add your equipment',
         onPress: () => navigation.navigate('EquipmentForm', {}),
       }}
       emptyMessage={{

@@ -1,7 +1,7 @@
 import { ActionButton } from '../../components/ActionButton';
 import { TrashIcon } from '../../components/icons';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppNavigation } from '../../hooks/useNavigation';
-import { useConfirmedAction } from './useConfirmedAction';
 
 interface DeleteRecordButtonProps {
   label: string;
@@ -18,19 +18,16 @@ export function DeleteRecordButton({
   deleteRecord,
 }: DeleteRecordButtonProps) {
   const navigation = useAppNavigation();
-  const [runConfirmedAction, isRunning] = useConfirmedAction();
-
-  const confirmDeletion = () =>
-    runConfirmedAction({
-      title: `Delete “${recordName}”?`,
-      message: `${warning} This cannot be undone.`,
-      confirmLabel: 'Delete',
-      successMessage: `${recordName} deleted`,
-      async action() {
-        await deleteRecord();
-        if (navigation.isFocused()) navigation.goBack();
-      },
-    });
+  const [confirmDeletion, isRunning] = useConfirmedAction({
+    title: `Delete “${recordName}”?`,
+    message: `${warning} This cannot be undone.`,
+    confirmLabel: 'Delete',
+    successMessage: `${recordName} deleted`,
+    async action() {
+      await deleteRecord();
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
 
   return (
     <ActionButton

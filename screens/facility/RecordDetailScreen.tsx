@@ -5,7 +5,7 @@ import { PencilIcon } from '../../components/icons';
 import { ScreenFooter } from '../../components/layout/ScreenFrame';
 import { ScrollContent } from '../../components/layout/scrolling';
 import { StackScreen } from '../../components/layout/StackScreen';
-import { QueryFallback, type QueryResult } from '../../components/QueryFallback';
+import type { QueryResult } from '../../components/QueryFallback';
 import { useLocations } from '../../hooks/useLocations';
 import { useUser } from '../../hooks/useUser';
 
@@ -46,17 +46,6 @@ export function RecordDetailScreen({
         {canEdit && removalButton}
       </ScrollContent>
       {mainButton ? <ScreenFooter>{mainButton}</ScreenFooter> : null}
-    </StackScreen>
-  );
-}
-
-/** Replaces a screen whose record is loading, missing or not allowed. */
-export function RecordFallbackScreen({ title, query }: { title: string; query: QueryResult }) {
-  return (
-    <StackScreen title={title}>
-      <ScrollContent query={query}>
-        <QueryFallback query={query} />
-      </ScrollContent>
     </StackScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
+import { pickChangedFields } from '../../components/forms/changed-fields';
 import { useApiForm, type ApiForm } from '../../hooks/useApiForm';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useAppNavigation } from '../../hooks/useNavigation';
+import { useSavedHandler } from '../../hooks/useSavedHandler';
 import type { ViewableFile } from '../../services/attachment-uri';
 import { useFileUploads, type UploadProgress } from './useFileUploads';
 
@@ -24,14 +24,6 @@ interface RecordFormOptions<Values, Input, Result> {
   closeForm?(result: Result): void;
 }
 
-function getChangedFields<Input extends object>(previous: Input, next: Input): Partial<Input> {
-  const changes: Partial<Input> = {};
-  for (const name in next) {
-    if (JSON.stringify(next[name]) !== JSON.stringify(previous[name])) changes[name] = next[name];
-  }
-  return changes;
-}
-
 /** A form that uploads its new `files`, then saves the record with their `attachmentIds`. */
 export function useRecordForm<Values extends ValuesWithFiles, Input extends object, Result>({
   initialValues,
@@ -41,8 +33,6 @@ export function useRecordForm<Values extends ValuesWithFiles, Input extends obje
   successMessage,
   closeForm,
 }: RecordFormOptions<Values, Input, Result>): RecordForm<Values> {
-  const navigation = useAppNavigation();
-  const { showToast } = useFeedback();
   const { uploadNewFiles, uploadProgress } = useFileUploads();
 
   const toInputWithFiles = (values: Values) => ({
@@ -57,14 +47,9 @@ export function useRecordForm<Values extends ValuesWithFiles, Input extends obje
     async save(input) {
       await uploadNewFiles(form.values.files);
       const initialInput = schema.safeParse(toInputWithFiles(form.initialValues)).data;
-      return save(input, initialInput ? getChangedFields(initialInput, input) : input);
+      return save(input, initialInput ? pickChangedFields(initialInput, input) : input);
     },
-    onSaved(result) {
-      showToast(successMessage);
-      if (!navigation.isFocused()) return;
-      if (closeForm) closeForm(result);
-      else navigation.goBack();
-    },
+    onSaved: useSavedHandler(successMessage, closeForm),
   });
   return { ...form, uploadProgress };
 }

@@ -30,7 +30,8 @@ export interface SearchableList<Item> {
   items: Item[];
   searchText: string;
   setSearchText(text: string): void;
-  isFiltered: boolean;
+  /** Whether the list has loaded and has no records, whatever the filters. */
+  isEmpty: boolean;
 }
 
 /**
@@ -68,5 +69,6 @@ export function useSearchableList<Item extends { id: string; locationId?: string
   const loadedItems = query.currentData?.pages.flatMap(page => page.items);
   const itemsById = new Map(loadedItems?.map(item => [item.id, item]));
   const items = [...itemsById.values()].filter(matchesFilters).filter(matchesSearchText);
-  return { query, items, searchText, setSearchText, isFiltered };
+  const isEmpty = unfilteredQuery.currentData?.pages[0]?.items.length === 0;
+  return { query, items, searchText, setSearchText, isEmpty };
 }

@@ -2,11 +2,9 @@ import type { LocationDeletionPreview } from '@sidetowel/shared';
 import pluralize from 'pluralize';
 import { ConfirmNameScreen } from '../../components/forms/ConfirmNameScreen';
 import { PaperclipIcon, RefrigeratorIcon, ScrollTextIcon } from '../../components/icons';
-import { ScrollContent } from '../../components/layout/scrolling';
-import { StackScreen } from '../../components/layout/StackScreen';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { joinDetails } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
-import { QueryFallback } from '../../components/QueryFallback';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import {
@@ -72,13 +70,7 @@ export function DeleteLocationScreen() {
 
   // After a failed refresh, cached counts could understate what is deleted.
   if (!query.currentData || query.isError) {
-    return (
-      <StackScreen title={TITLE} subtitle={name}>
-        <ScrollContent>
-          <QueryFallback query={query} />
-        </ScrollContent>
-      </StackScreen>
-    );
+    return <FallbackScreen title={TITLE} subtitle={name} query={query} />;
   }
   return (
     <ConfirmNameScreen

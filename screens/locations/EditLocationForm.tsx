@@ -1,10 +1,11 @@
 import { createLocationSchema, type Location } from '@sidetowel/shared';
+import { pickChangedFields } from '../../components/forms/changed-fields';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { ArchiveIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useFeedback } from '../../hooks/useFeedback';
+import { useApiForm, type ApiForm } from '../../hooks/useApiForm';
 import { useAppNavigation } from '../../hooks/useNavigation';
+import { useSavedHandler } from '../../hooks/useSavedHandler';
 import { useUser } from '../../hooks/useUser';
 import { useSaveLocationMutation } from '../../store/endpoints/locations';
 import { LocationFields } from './LocationFields';
@@ -12,18 +13,17 @@ import { LocationOwnerActions } from './LocationOwnerActions';
 
 export function EditLocationForm({ location }: { location: Location }) {
   const navigation = useAppNavigation();
-  const { showToast } = useFeedback();
   const { role } = useUser();
   const [saveLocation] = useSaveLocationMutation();
 
-  const form = useApiForm({
+  const form: ApiForm<Location> = useApiForm({
     initialValues: location,
     schema: createLocationSchema,
-    save: input => saveLocation({ id: location.id, ...input }).unwrap(),
-    onSaved() {
-      showToast('Location saved');
-      navigation.popTo('Tabs', { screen: 'Dashboard' });
-    },
+    save: input =>
+      saveLocation({ id: location.id, ...pickChangedFields(form.initialValues, input) }).unwrap(),
+    onSaved: useSavedHandler('Location saved', () =>
+      navigation.popTo('Tabs', { screen: 'Dashboard' }),
+    ),
   });
 
   return (

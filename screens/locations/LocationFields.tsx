@@ -21,12 +21,10 @@ export function LocationFields({ initialTimeZone }: { initialTimeZone: string })
       <FormTextField
         name="name"
         label="Name"
-        placeholder="Downtown"
+        placeholder="Such as “Downtown”"
         icon={StoreIcon}
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => cityRef.current?.focus()}
+        nextFieldRef={cityRef}
       />
       <FormTextField
         ref={cityRef}

@@ -4,25 +4,24 @@ import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Spinner } from '../../components/Spinner';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useSaveLocationMutation } from '../../store/endpoints/locations';
 
 export function LocationOwnerActions({ location: { id, name, archived } }: { location: Location }) {
   const navigation = useAppNavigation();
-  const { askConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
   const [saveLocation, { isLoading }] = useSaveLocationMutation();
   const spinner = isLoading ? <Spinner /> : null;
 
-  const [archiveLocation] = useAsyncAction(async () => {
-    const isConfirmed = await askConfirmation({
-      title: 'Archive this location?',
-      message: `${name} leaves the switcher and the dashboard, and its upcoming tasks come off the schedule. Its logs are kept, and you can restore it at any time.`,
-      confirmLabel: 'Archive',
-    });
-    if (!isConfirmed) return;
-    await saveLocation({ id, archived: true }).unwrap();
-    showToast('Location archived');
+  const [archiveLocation] = useConfirmedAction({
+    title: `Archive “${name}”?`,
+    message:
+      'It leaves the switcher and the dashboard, and its upcoming tasks come off the schedule. Its logs are kept, and you can restore it at any time.',
+    confirmLabel: 'Archive',
+    action: () => saveLocation({ id, archived: true }).unwrap(),
+    successMessage: 'Location archived',
   });
 
   const [restoreLocation] = useAsyncAction(async () => {

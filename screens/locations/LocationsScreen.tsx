@@ -1,11 +1,12 @@
 import { matchesSearch, WEEKDAY_NAMES, type Location } from '@sidetowel/shared';
 import { useState } from 'react';
-import { ActionButton } from '../../components/ActionButton';
 import { SearchField } from '../../components/forms/TextField';
-import { ArchiveIcon, MapPinIcon, PlusIcon, SearchIcon, StoreIcon } from '../../components/icons';
+import { ArchiveIcon, MapPinIcon, StoreIcon } from '../../components/icons';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { AddButton } from '../../components/lists/AddButton';
 import { GroupedList } from '../../components/lists/GroupedList';
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
+import { NoMatchMessage } from '../../components/lists/NoMatchMessage';
 import { Notice } from '../../components/Notice';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Typography } from '../../components/Typography';
@@ -54,15 +55,7 @@ export function LocationsScreen() {
       subtitle={organizationName}
       query={query}
       headerAction={
-        isOwner && (
-          <ActionButton
-            label="Add"
-            accessibilityLabel="Add location"
-            icon={PlusIcon}
-            size="small"
-            onPress={() => navigate('LocationForm')}
-          />
-        )
+        isOwner && <AddButton recordType="location" onPress={() => navigate('LocationForm')} />
       }
     >
       <GroupedList
@@ -82,12 +75,7 @@ export function LocationsScreen() {
         renderItem={location => <LocationRow location={location} />}
         emptyMessage={
           locations.length > 0 ? (
-            <StatusMessage
-              icon={SearchIcon}
-              tone="neutral"
-              title="No locations match"
-              message="Try another name or city."
-            />
+            <NoMatchMessage onClearFilters={() => setSearchText('')} />
           ) : (
             <StatusMessage
               icon={MapPinIcon}

@@ -56,7 +56,7 @@ export function NewLocationForm() {
       // A toast would cover the footer notice of the template offer.
       if (!hasTemplatesToOffer) showToast('Location saved');
       // The navigator replaces the first-location route with the tabs.
-      if (isFirstLocation) return;
+      if (isFirstLocation || !navigation.isFocused()) return;
       dispatch(locationSelected(id));
       if (hasTemplatesToOffer) navigation.replace('ApplyTemplates', { locationId: id });
       else navigation.popTo('Tabs', { screen: 'Dashboard' });

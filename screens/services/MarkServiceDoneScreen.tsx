@@ -5,10 +5,9 @@ import {
   type Service,
 } from '@sidetowel/shared';
 import { FormDateTimeField } from '../../components/forms/FormDateTimeField';
-import { joinDetails } from '../../components/lists/ListRow';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { useRouteParams } from '../../hooks/useNavigation';
 import { useMarkServiceDoneMutation } from '../../store/endpoints/services';
-import { RecordFallbackScreen } from '../facility/RecordDetailScreen';
 import { RecordFormScreen } from '../facility/RecordFormScreen';
 import { useLocalToday } from '../facility/useLocalToday';
 import { useRecordForm } from '../facility/useRecordForm';
@@ -30,7 +29,8 @@ function VisitForm({ service }: { service: Service }) {
   return (
     <RecordFormScreen
       title="Mark done"
-      subtitle={joinDetails(service.category, service.vendor?.name)}
+      subtitle={service.category}
+      locationId={service.locationId}
       form={form}
       filesLabel="Certificate or report (optional)"
       footerText={
@@ -52,6 +52,6 @@ function VisitForm({ service }: { service: Service }) {
 
 export function MarkServiceDoneScreen() {
   const { query, service } = useServiceRecord(useRouteParams<'MarkServiceDone'>().serviceId);
-  if (!service) return <RecordFallbackScreen title="Mark done" query={query} />;
+  if (!service) return <FallbackScreen title="Mark done" query={query} />;
   return <VisitForm service={service} />;
 }

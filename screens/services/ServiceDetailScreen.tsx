@@ -9,6 +9,7 @@ import {
 import pluralize from 'pluralize';
 import { ActionButton } from '../../components/ActionButton';
 import { CheckIcon, SearchIcon, StoreIcon } from '../../components/icons';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -18,7 +19,7 @@ import { useUser } from '../../hooks/useUser';
 import { useDeleteServiceMutation } from '../../store/endpoints/services';
 import { DeleteRecordButton } from '../facility/DeleteRecordButton';
 import { FilesSection, NotesSection, SectionFallback } from '../facility/record-sections';
-import { RecordDetailScreen, RecordFallbackScreen } from '../facility/RecordDetailScreen';
+import { RecordDetailScreen } from '../facility/RecordDetailScreen';
 import { getServiceCategoryIcon } from '../facility/service-category';
 import { SummaryCard } from '../facility/SummaryCard';
 import { useLocalToday } from '../facility/useLocalToday';
@@ -34,7 +35,7 @@ export function ServiceDetailScreen() {
   const getToday = useLocalToday();
   const [deleteService] = useDeleteServiceMutation();
   const { query, service } = useServiceRecord(serviceId);
-  if (!service) return <RecordFallbackScreen title="Service" query={query} />;
+  if (!service) return <FallbackScreen title="Service" query={query} />;
 
   const { category, locationId, vendor, intervalDays, lastDoneAt, nextDueAt } = service;
   const today = getToday(locationId);

@@ -9,10 +9,11 @@ import {
 import { FormDateTimeField } from '../../components/forms/FormDateTimeField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { RepeatIcon } from '../../components/icons';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
+import { useDefaultLocationId } from '../../hooks/useDefaultLocationId';
 import { useRouteParams } from '../../hooks/useNavigation';
 import { useCreateServiceMutation, useUpdateServiceMutation } from '../../store/endpoints/services';
-import { FormLocationField, useDefaultLocationId } from '../facility/FormLocationField';
-import { RecordFallbackScreen } from '../facility/RecordDetailScreen';
+import { FormLocationField } from '../facility/FormLocationField';
 import { RecordFormScreen } from '../facility/RecordFormScreen';
 import { FormServiceCategoryField } from '../facility/service-category';
 import { useLocalToday } from '../facility/useLocalToday';
@@ -63,6 +64,7 @@ function ServiceForm({ service }: { service: Service | undefined }) {
   return (
     <RecordFormScreen
       title={service ? 'Edit service' : 'Add service'}
+      locationId={service?.locationId}
       form={form}
       filesLabel="Contract or certificate"
       footerText={nextDueAt && `Next due ${formatDate(nextDueAt, 'withYear')}`}
@@ -107,6 +109,6 @@ function ServiceForm({ service }: { service: Service | undefined }) {
 export function ServiceFormScreen() {
   const { serviceId } = useRouteParams<'ServiceForm'>();
   const { query, service } = useServiceRecord(serviceId);
-  if (serviceId && !service) return <RecordFallbackScreen title="Edit service" query={query} />;
+  if (serviceId && !service) return <FallbackScreen title="Edit service" query={query} />;
   return <ServiceForm service={service} />;
 }

@@ -21,6 +21,7 @@ export function ServicesScreen() {
   return (
     <RecordListScreen
       title="Services"
+      recordType="service"
       searchLabel="Search services"
       list={list}
       sections={groupByAttention(list.items, needsAttention)}
@@ -35,8 +36,7 @@ export function ServicesScreen() {
       emptyMessage={{
         icon: HardHatIcon,
         title: 'No services yet',
-        message:
-          'Add hood cleaning, pest control and inspections to be reminded before they are due.',
+        message: 'Add hood cleaning, pest control and inspections to be reminded in time.',
       }}
     />
   );

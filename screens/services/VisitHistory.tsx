@@ -7,27 +7,25 @@ import { CheckIcon, TrashIcon } from '../../components/icons';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { Notice } from '../../components/Notice';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useUser } from '../../hooks/useUser';
 import { useDeleteServiceVisitMutation } from '../../store/endpoints/services';
 import { RowCaption } from '../facility/RowCaption';
-import { useConfirmedAction } from '../facility/useConfirmedAction';
 
 const COLLAPSED_VISIT_COUNT = 5;
 
 function VisitCard({ visit }: { visit: ServiceVisit }) {
   const canRemove = canManage(useUser());
   const [deleteVisit] = useDeleteServiceVisitMutation();
-  const [runConfirmedAction] = useConfirmedAction();
   const dateText = formatDate(visit.date, 'withYear');
 
-  const confirmRemoval = () =>
-    runConfirmedAction({
-      title: `Remove the visit of ${dateText}?`,
-      message: 'Its files are deleted, and the due date is worked out again without it.',
-      confirmLabel: 'Remove',
-      successMessage: 'Visit removed',
-      action: () => deleteVisit(visit).unwrap(),
-    });
+  const [confirmRemoval] = useConfirmedAction({
+    title: `Remove the visit of ${dateText}?`,
+    message: 'Its files are deleted, and the due date is worked out again without it.',
+    confirmLabel: 'Remove',
+    successMessage: 'Visit removed',
+    action: () => deleteVisit(visit).unwrap(),
+  });
 
   return (
     <RowGroup>

@@ -1,13 +1,16 @@
 import { changePasswordSchema } from '@sidetowel/shared';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormPasswordField } from '../../components/forms/FormTextField';
 import { Notice } from '../../components/Notice';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useSavedHandler } from '../../hooks/useSavedHandler';
 import { useChangePasswordMutation } from '../../store/endpoints/account';
-import { useSavedHandler } from './useSavedHandler';
 
 export function ChangePasswordScreen() {
   const [changePassword] = useChangePasswordMutation();
+  const newPasswordRef = useRef<TextInput>(null);
   const form = useApiForm({
     initialValues: { password: '', newPassword: '' },
     schema: changePasswordSchema,
@@ -17,8 +20,9 @@ export function ChangePasswordScreen() {
 
   return (
     <FormScreen title="Change password" form={form} submitLabel="Save password">
-      <FormPasswordField label="Current password" />
+      <FormPasswordField label="Current password" nextFieldRef={newPasswordRef} />
       <FormPasswordField
+        ref={newPasswordRef}
         isNew
         name="newPassword"
         label="New password"

@@ -27,6 +27,7 @@ export function DeleteMyDataForm() {
     <FormScreen
       title="Delete my data"
       form={form}
+      skipsDiscardPrompt
       submitLabel="Delete my data"
       submitVariant="destructive"
     >

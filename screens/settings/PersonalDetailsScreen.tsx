@@ -1,16 +1,19 @@
 import { formatPhone, updateProfileSchema } from '@sidetowel/shared';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SmartphoneIcon } from '../../components/icons';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useSavedHandler } from '../../hooks/useSavedHandler';
 import { useUser } from '../../hooks/useUser';
 import { useSaveProfileMutation } from '../../store/endpoints/profile';
 import { FormNameField } from '../auth/FormNameField';
-import { useSavedHandler } from './useSavedHandler';
 
 export function PersonalDetailsScreen() {
   const { name, email, phone } = useUser();
   const [saveProfile] = useSaveProfileMutation();
+  const phoneRef = useRef<TextInput>(null);
   const form = useApiForm({
     initialValues: { name, phone: phone ? formatPhone(phone) : '' },
     schema: updateProfileSchema,
@@ -21,8 +24,9 @@ export function PersonalDetailsScreen() {
 
   return (
     <FormScreen title="Your profile" subtitle={email} form={form} submitLabel="Save profile">
-      <FormNameField />
+      <FormNameField nextFieldRef={phoneRef} />
       <FormTextField
+        ref={phoneRef}
         name="phone"
         label="Mobile number"
         hint="Optional. Only owners and managers see it"

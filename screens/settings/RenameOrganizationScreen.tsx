@@ -3,9 +3,9 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { StoreIcon } from '../../components/icons';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useSavedHandler } from '../../hooks/useSavedHandler';
 import { useUser } from '../../hooks/useUser';
 import { useRenameOrganizationMutation } from '../../store/endpoints/account';
-import { useSavedHandler } from './useSavedHandler';
 
 export function RenameOrganizationScreen() {
   const { organizationName } = useUser();

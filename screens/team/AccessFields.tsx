@@ -1,5 +1,6 @@
 import { ROLE_LABELS, type Role } from '@sidetowel/shared';
 import { FormMultiSelectField, FormSelectField } from '../../components/forms/FormSelectField';
+import { listLocationOptions } from '../../components/forms/location-options';
 import { MapPinIcon, ShieldCheckIcon } from '../../components/icons';
 import { useFormField } from '../../hooks/useFormField';
 import { useLocations } from '../../hooks/useLocations';
@@ -18,14 +19,6 @@ export function AccessFields() {
     useUser().role === 'owner' ? ['staff', 'manager', 'owner'] : ['staff', 'manager'];
   const selectedRole = useFormField<Role>('role').value;
   const selectedIds = useFormField<string[]>('locationIds').value;
-
-  const locationOptions = [...locationsById.values()]
-    .filter(({ id, archived }) => !archived || selectedIds.includes(id))
-    .map(({ id, name, city, archived }) => ({
-      value: id,
-      label: name,
-      description: archived ? 'Archived' : city,
-    }));
 
   return (
     <>
@@ -46,7 +39,7 @@ export function AccessFields() {
           label="Locations"
           hint="Other locations stay hidden"
           icon={MapPinIcon}
-          options={locationOptions}
+          options={listLocationOptions(locationsById.values(), selectedIds)}
         />
       )}
     </>

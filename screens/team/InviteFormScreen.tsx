@@ -11,7 +11,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { FormEmailField, FormTextField } from '../../components/forms/FormTextField';
 import { MailIcon, MessageSquareIcon, SmartphoneIcon } from '../../components/icons';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useLocations } from '../../hooks/useLocations';
+import { useDefaultLocationId } from '../../hooks/useDefaultLocationId';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useCreateInviteMutation } from '../../store/endpoints/invites';
 import { AccessFields } from './AccessFields';
@@ -22,7 +22,7 @@ const SMS_INVITE_SCHEMA = createInviteSchema.extend({ contact: phoneSchema });
 
 export function InviteFormScreen() {
   const navigation = useAppNavigation();
-  const { selectedLocation } = useLocations();
+  const defaultLocationId = useDefaultLocationId();
   const handleIssuedInvite = useIssuedInviteHandler();
   const [createInvite] = useCreateInviteMutation();
   const [isSms, setIsSms] = useState(false);
@@ -31,13 +31,13 @@ export function InviteFormScreen() {
     initialValues: {
       contact: '',
       role: 'staff' as Role,
-      locationIds: selectedLocation ? [selectedLocation.id] : [],
+      locationIds: defaultLocationId ? [defaultLocationId] : [],
     },
     schema: isSms ? SMS_INVITE_SCHEMA : EMAIL_INVITE_SCHEMA,
     findExtraErrors: values => findAccessErrors(values) ?? {},
     save: input => createInvite(input).unwrap(),
     onSaved(invite) {
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
       handleIssuedInvite(invite);
     },
   });

@@ -20,7 +20,8 @@ import {
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { Typography } from '../../components/Typography';
-import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useAsyncAction } from '../../hooks/useFeedback';
 import { useNow } from '../../hooks/useNow';
 import { useUser } from '../../hooks/useUser';
 import { useResendInviteMutation, useRevokeInviteMutation } from '../../store/endpoints/invites';
@@ -38,7 +39,6 @@ function describeOpenInvite({ status, expiresAt }: Invite, now: number): string 
 }
 
 export function InviteRow({ invite }: { invite: Invite }) {
-  const { askConfirmation, showToast } = useFeedback();
   const now = useNow();
   const accessText = useAccessText(invite);
   const canManageInvite = canManageAccess(useUser(), invite);
@@ -54,16 +54,12 @@ export function InviteRow({ invite }: { invite: Invite }) {
     handleIssuedInvite(await resendInvite(invite.id).unwrap());
   });
 
-  const [handleRevoke] = useAsyncAction(async () => {
-    const isConfirmed = await askConfirmation({
-      title: 'Revoke this invite?',
-      message: `The link and code for ${contactText} will stop working.`,
-      confirmLabel: 'Revoke invite',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await revokeInvite(invite.id).unwrap();
-    showToast('Invite revoked');
+  const [handleRevoke] = useConfirmedAction({
+    title: 'Revoke this invite?',
+    message: `The link and code for ${contactText} will stop working.`,
+    confirmLabel: 'Revoke invite',
+    action: () => revokeInvite(invite.id).unwrap(),
+    successMessage: 'Invite revoked',
   });
 
   return (
@@ -72,6 +68,7 @@ export function InviteRow({ invite }: { invite: Invite }) {
         icon={isEmailContact(invite.contact) ? MailIcon : MessageSquareIcon}
         tone={isExpired ? 'danger' : 'neutral'}
         title={contactText}
+        titleLineCount={1}
         subtitle={joinDetails(ROLE_LABELS[invite.role], accessText)}
         trailing={canManageInvite && <Icon icon={EllipsisIcon} color="steel" />}
         onPress={canManageInvite ? () => setIsMenuOpen(true) : undefined}

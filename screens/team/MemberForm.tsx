@@ -5,8 +5,9 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { UserMinusIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppNavigation } from '../../hooks/useNavigation';
+import { useSavedHandler } from '../../hooks/useSavedHandler';
 import { useUser } from '../../hooks/useUser';
 import { useRemoveMemberMutation, useUpdateMemberMutation } from '../../store/endpoints/members';
 import { AccessFields } from './AccessFields';
@@ -15,10 +16,9 @@ import { MemberCard } from './MemberCard';
 export function MemberForm({ member }: { member: Member }) {
   const { id, name, role, locationIds } = member;
   const navigation = useAppNavigation();
-  const { askConfirmation, showToast } = useFeedback();
   const isCurrentUser = useUser().id === id;
   const [updateMember] = useUpdateMemberMutation();
-  const [removeMember, { isLoading: isRemoving }] = useRemoveMemberMutation();
+  const [removeMember] = useRemoveMemberMutation();
   const isRemovedRef = useRef(false);
 
   const form = useApiForm({
@@ -26,25 +26,20 @@ export function MemberForm({ member }: { member: Member }) {
     schema: updateMemberSchema,
     findExtraErrors: values => findAccessErrors(values) ?? {},
     save: input => updateMember({ id, ...input }).unwrap(),
-    onSaved() {
-      showToast('Changes saved');
-      navigation.goBack();
-    },
+    onSaved: useSavedHandler('Changes saved'),
   });
 
-  const [handleRemove] = useAsyncAction(async () => {
-    const isConfirmed = await askConfirmation({
-      title: `Remove ${name}?`,
-      message:
-        'They lose access at once. Their open tasks become unassigned and invites from them are revoked. Their name stays on the work they logged.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await removeMember(id).unwrap();
-    isRemovedRef.current = true;
-    showToast(`${name} was removed`);
-    navigation.goBack();
+  const [handleRemove, isRemoving] = useConfirmedAction({
+    title: `Remove ${name}?`,
+    message:
+      'They lose access at once. Their open tasks become unassigned and invites from them are revoked. Their name stays on the work they logged.',
+    confirmLabel: 'Remove',
+    async action() {
+      await removeMember(id).unwrap();
+      isRemovedRef.current = true;
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    successMessage: `${name} was removed`,
   });
 
   return (

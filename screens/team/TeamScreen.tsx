@@ -3,13 +3,15 @@ import { ActionButton } from '../../components/ActionButton';
 import { ChipRow } from '../../components/Chip';
 import { FilterChip } from '../../components/FilterChip';
 import { SearchField } from '../../components/forms/TextField';
-import { MapPinIcon, PlusIcon, SearchIcon, UserPlusIcon } from '../../components/icons';
+import { MapPinIcon, PlusIcon, UserPlusIcon } from '../../components/icons';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { GroupedList } from '../../components/lists/GroupedList';
+import { NoMatchMessage } from '../../components/lists/NoMatchMessage';
 import { getUsableData } from '../../components/QueryFallback';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppNavigation } from '../../hooks/useNavigation';
+import { useUser } from '../../hooks/useUser';
 import { useListInvitesQuery } from '../../store/endpoints/invites';
 import { useListMembersQuery } from '../../store/endpoints/members';
 import { InviteRow } from './InviteRow';
@@ -18,6 +20,7 @@ import { buildTeamSections } from './team-sections';
 
 export function TeamScreen() {
   const navigation = useAppNavigation();
+  const { organizationName } = useUser();
   const { locations } = useLocations();
   const [searchText, setSearchText] = useState('');
   const [locationId, setLocationId] = useState<string>();
@@ -31,6 +34,11 @@ export function TeamScreen() {
     refetch: () => Promise.all([membersQuery.refetch(), invitesQuery.refetch()]),
   };
   const entryCount = members && invites ? members.length + invites.length : 0;
+
+  function clearFilters() {
+    setSearchText('');
+    setLocationId(undefined);
+  }
 
   const openInviteForm = () => navigation.navigate('InviteForm');
   const filters = (
@@ -54,6 +62,7 @@ export function TeamScreen() {
   return (
     <StackScreen
       title="Team"
+      subtitle={organizationName}
       query={query}
       headerAction={
         invites && (
@@ -82,14 +91,7 @@ export function TeamScreen() {
             />
           )
         }
-        emptyMessage={
-          <StatusMessage
-            icon={SearchIcon}
-            tone="neutral"
-            title="Nobody matches"
-            message="Try another name or email."
-          />
-        }
+        emptyMessage={<NoMatchMessage onClearFilters={clearFilters} />}
       />
     </StackScreen>
   );

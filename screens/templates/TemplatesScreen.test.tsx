@@ -39,6 +39,12 @@ it('filters by category', async () => {
   expect(listShownTitles()).toEqual([COOLER_TITLE]);
 });
 
+it('shows every template again after a search without matches', async () => {
+  await app.fillField('Search templates', 'patio');
+  await app.press('Show all');
+  expect(listShownTitles()).toEqual([COOLER_TITLE, HOOD_TITLE]);
+});
+
 it('follows the location switcher', async () => {
   await app.press('Location: All locations');
   await app.press(app.api.tables.locations[1].name, 'radio');

@@ -7,13 +7,14 @@ import {
   type Template,
 } from '@sidetowel/shared';
 import { useMemo, useState } from 'react';
-import { ActionButton } from '../../components/ActionButton';
 import { Chip, ChipRow } from '../../components/Chip';
 import { SearchField } from '../../components/forms/TextField';
-import { ClipboardPenIcon, PlusIcon, SearchIcon, SparklesIcon } from '../../components/icons';
+import { ClipboardPenIcon, SparklesIcon } from '../../components/icons';
 import { TabScreen, TabTitle } from '../../components/layout/TabScreen';
+import { AddButton } from '../../components/lists/AddButton';
 import { GroupedList, type ListSection } from '../../components/lists/GroupedList';
 import { ListRow } from '../../components/lists/ListRow';
+import { NoMatchMessage } from '../../components/lists/NoMatchMessage';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useLocations } from '../../hooks/useLocations';
@@ -66,6 +67,7 @@ export function TemplatesScreen() {
     [templates, filters],
   );
   const hasTemplates = templates.length > 0;
+  const openEditor = () => navigate('TemplateEditor');
 
   const filterControls = (
     <>
@@ -88,20 +90,13 @@ export function TemplatesScreen() {
     </>
   );
   const emptyMessage = hasTemplates ? (
-    <StatusMessage
-      icon={SearchIcon}
-      title="No templates match"
-      action={{
-        label: 'Clear filters',
-        variant: 'secondary',
-        onPress: () => setFilters(NO_FILTERS),
-      }}
-    />
+    <NoMatchMessage onClearFilters={() => setFilters(NO_FILTERS)} />
   ) : (
     <StatusMessage
       icon={ClipboardPenIcon}
       title="No templates yet"
       message="A template says what to check and when. Sidetowel turns it into each day’s tasks."
+      action={{ label: 'Add a template', onPress: openEditor }}
     />
   );
 
@@ -115,15 +110,7 @@ export function TemplatesScreen() {
           <>
             <TabTitle
               title="Templates"
-              action={
-                <ActionButton
-                  label="Add"
-                  accessibilityLabel="Add template"
-                  icon={PlusIcon}
-                  size="small"
-                  onPress={() => navigate('TemplateEditor')}
-                />
-              }
+              action={<AddButton recordType="template" onPress={openEditor} />}
             />
             {hasTemplates && filterControls}
           </>

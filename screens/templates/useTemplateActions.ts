@@ -7,6 +7,7 @@ import {
   PencilIcon,
 } from '../../components/icons';
 import type { MenuAction } from '../../components/sheets/MenuSheet';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useUser } from '../../hooks/useUser';
@@ -22,21 +23,17 @@ interface TemplateActions {
 export function useTemplateActions(template: Template): TemplateActions {
   const { id, version, title, archived } = template;
   const { navigate } = useAppNavigation();
-  const { askConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
   const canEdit = canManageLocations(useUser(), template.locationIds);
   const [saveTemplate] = useSaveTemplateMutation();
 
-  const [archiveTemplate] = useAsyncAction(async () => {
-    const isConfirmed = await askConfirmation({
-      title: `Archive “${title}”?`,
-      message:
-        'Its upcoming tasks come off the schedule at every location that uses it. Past logs stay, and you can restore it at any time.',
-      confirmLabel: 'Archive template',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await saveTemplate({ id, version, archived: true }).unwrap();
-    showToast('Template archived');
+  const [archiveTemplate] = useConfirmedAction({
+    title: `Archive “${title}”?`,
+    message:
+      'Its upcoming tasks come off the schedule at every location that uses it. Past logs stay, and you can restore it at any time.',
+    confirmLabel: 'Archive',
+    action: () => saveTemplate({ id, version, archived: true }).unwrap(),
+    successMessage: 'Template archived',
   });
 
   const [restoreTemplate] = useAsyncAction(async () => {

@@ -47,6 +47,7 @@ export function FindVendorScreen() {
     <RecordListScreen
       title="Find Vendor"
       subtitle={location && joinDetails(location.name, location.city)}
+      recordType="vendor"
       searchLabel="Search vendors"
       list={list}
       sections={[
@@ -87,7 +88,7 @@ export function FindVendorScreen() {
         title: 'No vendors found – add one',
         message: 'Anyone on your team can then call them with one tap.',
       }}
-      offersAddOnNoMatch
+      isLookup
     />
   );
 }

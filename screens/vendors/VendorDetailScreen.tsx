@@ -1,10 +1,11 @@
 import { formatPhone } from '@sidetowel/shared';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { Notice } from '../../components/Notice';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import { useDeleteVendorMutation } from '../../store/endpoints/vendors';
 import { DeleteRecordButton } from '../facility/DeleteRecordButton';
 import { FilesSection } from '../facility/record-sections';
-import { RecordDetailScreen, RecordFallbackScreen } from '../facility/RecordDetailScreen';
+import { RecordDetailScreen } from '../facility/RecordDetailScreen';
 import { getServiceCategoryIcon } from '../facility/service-category';
 import { SummaryCard } from '../facility/SummaryCard';
 import { CallButton } from './CallButton';
@@ -15,7 +16,7 @@ export function VendorDetailScreen() {
   const { vendorId } = useRouteParams<'VendorDetail'>();
   const [deleteVendor] = useDeleteVendorMutation();
   const { query, vendor } = useVendorRecord(vendorId);
-  if (!vendor) return <RecordFallbackScreen title="Vendor" query={query} />;
+  if (!vendor) return <FallbackScreen title="Vendor" query={query} />;
 
   const isOwnVendor = vendor.orgId !== null;
   return (

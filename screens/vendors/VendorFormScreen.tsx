@@ -7,10 +7,10 @@ import {
 import { FormSelectField } from '../../components/forms/FormSelectField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { MapPinIcon, PhoneIcon, StoreIcon } from '../../components/icons';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import { useCreateVendorMutation, useUpdateVendorMutation } from '../../store/endpoints/vendors';
-import { RecordFallbackScreen } from '../facility/RecordDetailScreen';
 import { RecordFormScreen } from '../facility/RecordFormScreen';
 import { FormServiceCategoryField } from '../facility/service-category';
 import { useRecordForm } from '../facility/useRecordForm';
@@ -86,6 +86,6 @@ function VendorForm({ vendor }: { vendor: Vendor | undefined }) {
 export function VendorFormScreen() {
   const { vendorId } = useRouteParams<'VendorForm'>();
   const { query, vendor } = useVendorRecord(vendorId);
-  if (vendorId && !vendor) return <RecordFallbackScreen title="Edit vendor" query={query} />;
+  if (vendorId && !vendor) return <FallbackScreen title="Edit vendor" query={query} />;
   return <VendorForm vendor={vendor} />;
 }

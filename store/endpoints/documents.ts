@@ -14,7 +14,7 @@ import { findListedRecord, type ApiRootState } from './find-listed-record';
 
 type DocumentFilters = ListFilters<DocumentListQuery>;
 
-const documentsApi = api.injectEndpoints({
+export const documentsApi = api.injectEndpoints({
   endpoints: build => ({
     searchDocuments: build.infiniteQuery<Page<RenewableDocument>, DocumentFilters, string | null>({
       infiniteQueryOptions: CURSOR_PAGING,

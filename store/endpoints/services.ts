@@ -15,7 +15,7 @@ import { findListedRecord, type ApiRootState } from './find-listed-record';
 
 type ServiceFilters = ListFilters<ServiceListQuery>;
 
-const servicesApi = api.injectEndpoints({
+export const servicesApi = api.injectEndpoints({
   endpoints: build => ({
     searchServices: build.infiniteQuery<Page<Service>, ServiceFilters, string | null>({
       infiniteQueryOptions: CURSOR_PAGING,

@@ -12,7 +12,7 @@ function toWriteRequest(write: TemplateWrite): ApiRequest {
   return { method: 'PATCH', url: API_PATHS.template(id), data };
 }
 
-const templatesApi = api.injectEndpoints({
+export const templatesApi = api.injectEndpoints({
   endpoints: build => ({
     /** Every template that the user can see, by title. Archived ones are included. */
     listTemplates: build.query<Template[], void>({

@@ -12,7 +12,7 @@ import { findListedRecord, type ApiRootState } from './find-listed-record';
 
 type VendorFilters = ListFilters<VendorListQuery>;
 
-const vendorsApi = api.injectEndpoints({
+export const vendorsApi = api.injectEndpoints({
   endpoints: build => ({
     searchVendors: build.infiniteQuery<Page<Vendor>, VendorFilters, string | null>({
       infiniteQueryOptions: CURSOR_PAGING,

@@ -29,6 +29,18 @@ test('acceptance check 11, unit conversion', async ({ app }) => {
   await expect(app.getText(/\b5\.0\s°C/).first()).toBeVisible();
 });
 
+test('the return key moves through the sign-up form and submits it', async ({ app, page }) => {
+  await app.open();
+  await app.press('Set up your restaurant');
+  await app.getField('Your name').click();
+  for (const text of ['Ana Ruiz', 'Casa Ruiz', 'ana@example.com', PASSWORD]) {
+    await page.keyboard.insertText(text);
+    await page.keyboard.press('Enter');
+  }
+
+  await expect(app.getByRole('heading', 'Welcome, Ana')).toBeVisible();
+});
+
 test('a forgotten password is reset with the mailed code', async ({ app, server }) => {
   await app.open();
   await app.getField('Email').fill(staff.user.email);
@@ -66,6 +78,25 @@ test('Settings shows an edited profile and organization name', async ({ app }) =
   await app.press('Save name');
 
   await expect(app.getRow('Olivia Ortiz')).toContainText('(312) 555-0142');
+  await expect(app.getText('Juniper · Owner')).toBeVisible();
+});
+
+test('a save that ends after its form was left closes no other screen', async ({
+  app,
+  page,
+  server,
+}) => {
+  await openSettings(app, owner);
+  await app.openRow('Rename organization');
+  await app.getField('Restaurant or company').fill('Juniper');
+  const pendingRoutes = [];
+  await page.route(`${server.url}/organization`, route => pendingRoutes.push(route));
+  await app.press('Save name');
+  await app.press('Back');
+  await app.press('Discard');
+  await expect(app.getByRole('heading', 'Settings')).toBeVisible();
+  await pendingRoutes[0].continue();
+
   await expect(app.getText('Juniper · Owner')).toBeVisible();
 });
 

@@ -27,7 +27,7 @@ test('acceptance check 7, document expiry', async ({ app }) => {
 
   await app.openTab('More');
   await app.openRow(/^Documents/);
-  await app.press('Add');
+  await app.press('Add document');
   await app.chooseOption('Team member', 'Sam Staff');
   await app.pickDateTime('Expiry date', '2027-03-21');
   await app.press('Save document');
@@ -138,7 +138,7 @@ test('staff read a listed license offline, without controls to change it', async
   await app.openRow('Health permit');
 
   await expect(app.getText('305 days left')).toBeVisible();
-  await expect(app.getRow(/^(Add|Edit|Renew|Delete document)$/)).toHaveCount(0);
+  await expect(app.getRow(/^(Add document|Edit|Renew|Delete document)$/)).toHaveCount(0);
 });
 
 test('search under all locations finds a document beyond the loaded pages', async ({

@@ -18,7 +18,7 @@ async function openIceMachine(app) {
 test('equipment of a custom type is added to a chosen location', async ({ app }) => {
   await createLocation(owner, { name: 'Airport' });
   await openArea(app, owner, 'Equipment');
-  await app.press('Add equipment');
+  await app.press('Add your equipment');
   await app.chooseOption('Location', 'Airport');
   await app.getField('Name').fill('Espresso machine');
   await app.chooseOption('Type', 'Other');
@@ -26,7 +26,7 @@ test('equipment of a custom type is added to a chosen location', async ({ app })
   await app.pickDateTime('Install date', '2024-02-29');
   await app.press('Save equipment');
 
-  await expect(app.getRow('Espresso machine')).toHaveText(/Airport · Coffee · Since 2024/);
+  await expect(app.getRow('Espresso machine')).toHaveText(/Coffee · Since 2024.*Airport/);
 });
 
 test('"Add maintenance" creates tasks that are linked to the equipment', async ({ app }) => {

@@ -89,6 +89,17 @@ test('closed weekdays and dates take daily tasks off the schedule', async ({ app
   ]);
 });
 
+test('an edit keeps a closed date that was added while the form was open', async ({ app }) => {
+  await openLocations(app, manager);
+  await app.openRow(/^Downtown/);
+  await app.getField('Name').fill('Midtown');
+  await updateLocation(owner, downtown, { closedDates: ['2027-03-05'] });
+  await app.press('Save location');
+
+  await expectDashboard(app, 'Midtown');
+  expect(await listAll(owner, '/locations')).toMatchObject([{ closedDates: ['2027-03-05'] }]);
+});
+
 test('a save without a connection says so and keeps what was typed', async ({ app, context }) => {
   await openLocations(app);
   await app.press('Add location');

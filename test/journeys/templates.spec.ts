@@ -20,7 +20,7 @@ test('a swipe archives a template and its menu restores it', async ({ app }) => 
   await createTemplate(owner, [location.id]);
   await openTemplates(app);
   await dragBy(app.getRow(TITLE).first(), { x: -140 });
-  await app.press('Archive template');
+  await app.press('Archive');
   await expect(app.getByRole('heading', 'Archived')).toBeVisible();
   expect(await listAll(owner, '/tasks')).toHaveLength(0);
 

@@ -43,7 +43,7 @@ function EquipmentRow({ equipment, taskLocations }: AssignmentSectionProps) {
       hint={
         names.length > 0 && taskLocations.length > 0
           ? `One task per piece, at ${summarizeLocations(taskLocations)}`
-          : 'Each piece gets its own tasks'
+          : 'Optional. One task per piece'
       }
       options={equipment.map(({ id, name, locationId, retired }) => ({
         value: id,

@@ -49,6 +49,9 @@ export function ItemSheet({ item, items, onChange, onRemove, onClose }: ItemShee
     },
   });
 
+  // After "Add another", "Done" closes the sheet instead of rejecting the untouched next item.
+  const isUnusedNextItem = form.values.id !== item.id && !form.dirty;
+
   function submitItem({ addsAnother }: { addsAnother: boolean }) {
     addsAnotherRef.current = addsAnother;
     void form.submitForm();
@@ -82,7 +85,7 @@ export function ItemSheet({ item, items, onChange, onRemove, onClose }: ItemShee
             <ActionButton
               label="Done"
               className="grow"
-              onPress={() => submitItem({ addsAnother: false })}
+              onPress={isUnusedNextItem ? onClose : () => submitItem({ addsAnother: false })}
             />
           </>
         }

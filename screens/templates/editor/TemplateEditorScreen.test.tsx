@@ -42,6 +42,15 @@ it('carries the type and limits over to the next added item', async () => {
   expect(screen.getAllByText('0 °F or below · Required')).toHaveLength(2);
 });
 
+it('closes on "Done" when the item after "Add another" is untouched', async () => {
+  await openEditor();
+  await app.press('Add item');
+  await app.fillField('What to check', 'Sweep');
+  await app.press('Add another');
+  await app.press('Done');
+  expect(screen.queryByLabelText('What to check')).not.toBeOnTheScreen();
+});
+
 it('asks before closing an item with typed text', async () => {
   await openEditor();
   await app.press('Add item');

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { canManageLocations } from '@sidetowel/shared';
-import { StackScreen } from '../../../components/layout/StackScreen';
-import { QueryFallback } from '../../../components/QueryFallback';
+import { FallbackScreen } from '../../../components/layout/FallbackScreen';
 import { useLocations } from '../../../hooks/useLocations';
 import { useRouteParams } from '../../../hooks/useNavigation';
 import { useNow } from '../../../hooks/useNow';
@@ -46,11 +45,7 @@ function StoredTemplateEditor({
   const template = listedTemplate ?? fallbackQuery.currentData;
 
   if (!template || (isDuplicate && template.equipmentIds.length > 0 && !equipment)) {
-    return (
-      <StackScreen title="Template">
-        <QueryFallback query={template ? equipmentQuery : fallbackQuery} />
-      </StackScreen>
-    );
+    return <FallbackScreen title="Template" query={template ? equipmentQuery : fallbackQuery} />;
   }
 
   const today = getEarliestToday(filterByIds(locations, template.locationIds), now);

@@ -36,7 +36,7 @@ export function TemplateForm({ initialValues, template, equipment, query }: Temp
 
   return (
     <FormScreen
-      title={template ? 'Edit template' : 'New template'}
+      title={template ? 'Edit template' : 'Add template'}
       subtitle={template && `Version ${form.initialValues.version}`}
       query={query}
       form={form}

@@ -1,25 +1,25 @@
 import { buildStoredTemplate } from '../../../test/support/template-fixtures';
-import { describeConflict, pickChangedFields } from './template-changes';
+import { describeConflict, pickTemplateChanges } from './template-changes';
 
-describe('pickChangedFields', () => {
+describe('pickTemplateChanges', () => {
   const base = buildStoredTemplate();
 
   it('picks only the fields that differ', () => {
-    expect(pickChangedFields(base, { ...base, dueTime: '15:00' })).toEqual({ dueTime: '15:00' });
+    expect(pickTemplateChanges(base, { ...base, dueTime: '15:00' })).toEqual({ dueTime: '15:00' });
   });
 
   it('notices a change inside an item', () => {
     const items = [{ ...base.items[0], maxTemp: 40 }];
-    expect(pickChangedFields(base, { ...base, items })).toEqual({ items });
+    expect(pickTemplateChanges(base, { ...base, items })).toEqual({ items });
   });
 
   it('ignores the order of an item’s keys', () => {
     const items = base.items.map(item => Object.fromEntries(Object.entries(item).reverse()));
-    expect(pickChangedFields(base, { ...base, items })).toEqual({});
+    expect(pickTemplateChanges(base, { ...base, items })).toEqual({});
   });
 
   it('clears the person together with a new role', () => {
-    expect(pickChangedFields(base, { ...base, defaultRole: 'staff' })).toEqual({
+    expect(pickTemplateChanges(base, { ...base, defaultRole: 'staff' })).toEqual({
       defaultRole: 'staff',
       defaultAssigneeId: null,
     });

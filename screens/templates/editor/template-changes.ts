@@ -1,4 +1,4 @@
-import { isPlainObject } from '@reduxjs/toolkit';
+import { pickChangedFields } from '../../../components/forms/changed-fields';
 import type { TemplateFields } from './template-form';
 
 type FieldName = keyof TemplateFields;
@@ -17,21 +17,11 @@ const FIELD_LABELS: Record<FieldName, string> = {
   defaultRole: 'assignee',
 };
 
-/** JSON with sorted keys, because the server returns an item's keys in another order. */
-function serializeValue(value: unknown): string {
-  return JSON.stringify(value, (_key, nestedValue: unknown) =>
-    isPlainObject(nestedValue) ? Object.entries(nestedValue).sort() : nestedValue,
-  );
-}
-
-export function pickChangedFields(
+export function pickTemplateChanges(
   base: TemplateFields,
   edited: TemplateFields,
 ): Partial<TemplateFields> {
-  const changedEntries = Object.entries(edited).filter(
-    ([name, value]) => serializeValue(value) !== serializeValue(base[name as FieldName]),
-  );
-  const changes: Partial<TemplateFields> = Object.fromEntries(changedEntries);
+  const changes = pickChangedFields(base, edited);
   // The editor shows the person and the role as one choice, so they are saved together.
   const { defaultAssigneeId, defaultRole } = edited;
   const hasNewAssignee = 'defaultAssigneeId' in changes || 'defaultRole' in changes;

@@ -2,13 +2,13 @@ import { createTemplateSchema, type Template } from '@sidetowel/shared';
 import { useEffect } from 'react';
 import { useApiForm, type ApiForm } from '../../../hooks/useApiForm';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useAppNavigation } from '../../../hooks/useNavigation';
+import { useSavedHandler } from '../../../hooks/useSavedHandler';
 import { toApiError } from '../../../services/api-error';
 import {
   useLazyGetTemplateQuery,
   useSaveTemplateMutation,
 } from '../../../store/endpoints/templates';
-import { describeConflict, pickChangedFields } from './template-changes';
+import { describeConflict, pickTemplateChanges } from './template-changes';
 import {
   findCrossFieldErrors,
   toTemplateFields,
@@ -24,7 +24,7 @@ function useSaveChanges() {
 
   return async function saveChanges(id: string, base: TemplateValues, edited: TemplateValues) {
     const baseFields = toTemplateFields(base);
-    const changes = pickChangedFields(baseFields, toTemplateFields(edited));
+    const changes = pickTemplateChanges(baseFields, toTemplateFields(edited));
     if (Object.keys(changes).length === 0) return;
 
     try {
@@ -35,7 +35,7 @@ function useSaveChanges() {
       const latestFields = toTemplateFields(toTemplateValues(latest, latest.recurrence.startDate));
       const isConfirmed = await askConfirmation({
         title: 'Someone else changed this template',
-        message: describeConflict(changes, pickChangedFields(baseFields, latestFields)),
+        message: describeConflict(changes, pickTemplateChanges(baseFields, latestFields)),
         confirmLabel: 'Save my changes',
         cancelLabel: 'Keep editing',
       });
@@ -47,8 +47,6 @@ function useSaveChanges() {
 
 /** `template` is the stored template under edit, or undefined for a new one. */
 export function useTemplateForm(initialValues: TemplateValues, template: Template | undefined) {
-  const navigation = useAppNavigation();
-  const { showToast } = useFeedback();
   const [saveTemplate] = useSaveTemplateMutation();
   const saveChanges = useSaveChanges();
 
@@ -61,10 +59,7 @@ export function useTemplateForm(initialValues: TemplateValues, template: Templat
       if (template) await saveChanges(template.id, form.initialValues, form.values);
       else await saveTemplate(input).unwrap();
     },
-    onSaved() {
-      showToast('Template saved');
-      navigation.goBack();
-    },
+    onSaved: useSavedHandler('Template saved'),
   });
 
   // The editor opens from the cache. A newer version replaces it as long as nothing has been edited.

@@ -1,3 +1,4 @@
+import { listLocationOptions } from '../../../components/forms/location-options';
 import { MapPinIcon } from '../../../components/icons';
 import { useFormField } from '../../../hooks/useFormField';
 import { useLocations } from '../../../hooks/useLocations';
@@ -8,9 +9,7 @@ import { MultiSelectRow } from './SelectRow';
 /** Edits the form's `locationIds`. An archived location is listed only while it is selected. */
 export function LocationsRow() {
   const locationIds = useFormField<string[]>('locationIds').value;
-  const locations = [...useLocations().locationsById.values()].filter(
-    location => !location.archived || locationIds.includes(location.id),
-  );
+  const locations = [...useLocations().locationsById.values()];
   return (
     <MultiSelectRow
       name="locationIds"
@@ -18,11 +17,7 @@ export function LocationsRow() {
       icon={MapPinIcon}
       valueText={summarizeLocations(filterByIds(locations, locationIds)) || 'Choose locations'}
       hint="Each location gets its own tasks"
-      options={locations.map(({ id, name, city, archived }) => ({
-        value: id,
-        label: name,
-        description: archived ? 'Archived' : city,
-      }))}
+      options={listLocationOptions(locations, locationIds)}
     />
   );
 }

@@ -37,7 +37,7 @@ function ApplyTemplatesForm({ templates, query }: { templates: Template[]; query
     },
     listOffers,
     toWrite: toLocationWrite,
-    onSaved: openDashboard,
+    closeForm: openDashboard,
   });
 
   return (

@@ -35,7 +35,7 @@ function StarterForm({ templates, query }: { templates: Template[]; query: Query
     },
     listOffers,
     toWrite: toStarterWrite,
-    onSaved: navigation.goBack,
+    closeForm: navigation.goBack,
   });
   const { locationIds } = form.values;
   const offers = useMemo(

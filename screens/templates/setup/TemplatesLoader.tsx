@@ -1,7 +1,7 @@
 import type { Template } from '@sidetowel/shared';
 import type { ReactElement } from 'react';
-import { StackScreen } from '../../../components/layout/StackScreen';
-import { getUsableData, QueryFallback, type QueryResult } from '../../../components/QueryFallback';
+import { FallbackScreen } from '../../../components/layout/FallbackScreen';
+import { getUsableData, type QueryResult } from '../../../components/QueryFallback';
 import { useListTemplatesQuery } from '../../../store/endpoints/templates';
 
 interface TemplatesLoaderProps {
@@ -13,10 +13,5 @@ interface TemplatesLoaderProps {
 export function TemplatesLoader({ title, children }: TemplatesLoaderProps) {
   const query = useListTemplatesQuery();
   const templates = getUsableData(query);
-  if (templates) return children(templates, query);
-  return (
-    <StackScreen title={title}>
-      <QueryFallback query={query} />
-    </StackScreen>
-  );
+  return templates ? children(templates, query) : <FallbackScreen title={title} query={query} />;
 }

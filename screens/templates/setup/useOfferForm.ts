@@ -3,6 +3,7 @@ import pluralize from 'pluralize';
 import { z } from 'zod';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useAppNavigation } from '../../../hooks/useNavigation';
 import {
   useLazyListTemplatesQuery,
   useSaveTemplatesMutation,
@@ -21,15 +22,16 @@ interface OfferFormOptions<Offer> {
   initialValues: Omit<OfferValues, 'defersLateTasks'>;
   listOffers(templates: Template[], locationIds: string[]): Offer[];
   toWrite(offer: Offer, defersLateTasks: boolean): TemplateWrite;
-  onSaved(): void;
+  closeForm(): void;
 }
 
 export function useOfferForm<Offer extends TemplateOffer>({
   initialValues,
   listOffers,
   toWrite,
-  onSaved,
+  closeForm,
 }: OfferFormOptions<Offer>) {
+  const navigation = useAppNavigation();
   const { showToast } = useFeedback();
   const [fetchTemplates] = useLazyListTemplatesQuery();
   const [saveTemplates] = useSaveTemplatesMutation();
@@ -50,7 +52,7 @@ export function useOfferForm<Offer extends TemplateOffer>({
       showToast(
         addedCount > 0 ? `${pluralize('template', addedCount, true)} added` : 'Already added',
       );
-      onSaved();
+      if (navigation.isFocused()) closeForm();
     },
   });
 }
