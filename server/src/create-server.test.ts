@@ -16,6 +16,11 @@ test('GET /health needs no token', async () => {
   });
 });
 
+test('a response forbids caching and has no ETag', async () => {
+  const { headers } = await (await createOwner(server)).get('/me');
+  expect([headers.get('cache-control'), headers.get('etag')]).toEqual(['no-store', null]);
+});
+
 test('request logs hold the route and no secret', async () => {
   const email = createEmail();
   const owner = await createOwner(server, { email });

@@ -12,6 +12,6 @@ import { createUploadOptions } from './upload-options';
   imports: [MulterModule.registerAsync({ inject: [Settings], useFactory: createUploadOptions })],
   controllers: [AttachmentsController],
   providers: [AttachmentsService, AttachmentUploadService, AttachmentPurgeService, FileStore],
-  exports: [AttachmentsService, AttachmentPurgeService],
+  exports: [AttachmentsService],
 })
 export class AttachmentsModule {}

@@ -21,6 +21,6 @@ import { SessionsService } from './sessions.service';
     BearerStrategy,
     { provide: APP_GUARD, useClass: SessionGuard },
   ],
-  exports: [AuthService, SessionsService],
+  exports: [AuthService],
 })
 export class AuthModule {}

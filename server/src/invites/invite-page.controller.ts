@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { Controller, Get, Header, HttpStatus, Inject, Param, Res } from '@nestjs/common';
+import { Controller, Get, HttpStatus, Inject, Param, Res } from '@nestjs/common';
 import {
   formatInviteCode,
   getInvitePath,
@@ -36,7 +36,6 @@ export class InvitePageController {
   @Public()
   @Get(':code')
   @ThrottleAddress()
-  @Header('Cache-Control', 'no-store')
   async getInvitePage(
     @Param('code') codeText: string,
     @Res({ passthrough: true }) response: Response,

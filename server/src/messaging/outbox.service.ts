@@ -12,7 +12,7 @@ import { PushSender, SmsSender } from './senders';
 
 const DEFAULT_MESSAGE_TTL_MS = 3 * DAY_MS;
 
-export interface OutgoingMessage<MessageChannel extends Channel> {
+interface OutgoingMessage<MessageChannel extends Channel> {
   orgId: string;
   /** An email address, an E.164 number, or for a push the id of a session. */
   recipient: string;

@@ -1,52 +1,33 @@
-import { setTimeout } from 'node:timers/promises';
-import { createOrganization, createTask } from '../../../test/support/factories';
+import { createLocation, createOwner, createTask } from '../../../test/support/factories';
+import { runOverlapping } from '../../../test/support/lock-contention';
 import { submitOutOfRangeRun } from '../../../test/support/reminders';
 import { setUpTestServer } from '../../../test/support/test-server';
 import { ReminderJobsService } from './reminder-jobs.service';
 
-const COUNT_BLOCKED_QUERIES_SQL = `
-  SELECT count(*) FROM pg_stat_activity
-  WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-
 const server = setUpTestServer();
-
-async function waitForBlockedQueries(expectedCount) {
-  while ((await server.database.query(COUNT_BLOCKED_QUERIES_SQL))[0].count < expectedCount) {
-    await setTimeout(10);
-  }
-}
-
-/** Calls `sendRequest` when the job has claimed the runs but has not inserted their events. */
-async function sendDuringJob(sendRequest) {
-  const pendingResults = await server.database.transaction(async transaction => {
-    await transaction.query('LOCK TABLE deadline_scans');
-    const pendingJob = server.app.get(ReminderJobsService).createReminders();
-    await waitForBlockedQueries(1);
-    const pendingResponse = sendRequest();
-    await waitForBlockedQueries(2);
-    return [pendingResponse, pendingJob];
-  });
-  const [response] = await Promise.all(pendingResults);
-  return response;
-}
-
 let owner, location;
 
 beforeEach(async () => {
-  ({ owner, location } = await createOrganization(server));
+  owner = await createOwner(server);
+  location = await createLocation(owner);
   await submitOutOfRangeRun(owner, await createTask(owner, location));
 });
 
-test('deleting a location does not deadlock with the reminder job', async () => {
-  const { status } = await sendDuringJob(() =>
-    owner.delete(`/locations/${location.id}`, { name: location.name }),
+/** The job reads `deadline_scans` after it has claimed the runs and before it inserts events. */
+async function deleteDuringJob(path, name) {
+  const [, response] = await runOverlapping(
+    server,
+    'deadline_scans',
+    () => server.app.get(ReminderJobsService).createReminders(),
+    () => owner.delete(path, { name }),
   );
-  expect(status).toBe(204);
+  return response;
+}
+
+test('deleting a location does not deadlock with the reminder job', async () => {
+  expect((await deleteDuringJob(`/locations/${location.id}`, location.name)).status).toBe(204);
 });
 
 test('deleting an organization does not deadlock with the reminder job', async () => {
-  const { status } = await sendDuringJob(() =>
-    owner.delete('/organization', { name: owner.user.organizationName }),
-  );
-  expect(status).toBe(204);
+  expect((await deleteDuringJob('/organization', owner.user.organizationName)).status).toBe(204);
 });

@@ -64,10 +64,11 @@ export class ServiceVisitsService {
     serviceId: string,
     input: MarkServiceDoneInput,
   ): Promise<void> {
-    const { location, vendor } = await transaction.findOneOrFail(ServiceEntity, {
+    const service = await transaction.findOneOrFail(ServiceEntity, {
       where: { id: serviceId },
       relations: { location: true, vendor: true },
     });
+    const { location, vendor } = service;
     const today = getLocalDate(this.clock.now(), location.timeZone);
     const { date = today } = input;
     if (date > today) throw new InvalidFieldsException({ date: 'Choose today or an earlier date' });
@@ -86,29 +87,38 @@ export class ServiceVisitsService {
       locationId: location.id,
     };
     await this.addAttachments(transaction, actor, owner, listReferencedAttachmentIds(input));
-    await this.recalculateDates(transaction, serviceId);
+    await this.updateServiceRow(transaction, service);
   }
 
   deleteVisit(actor: Actor, serviceId: string, id: string): Promise<void> {
     return this.database.transaction(async transaction => {
-      await this.scope.getRecord(actor, ServiceEntity, serviceId, transaction);
+      const service = await this.scope.getRecord(actor, ServiceEntity, serviceId, transaction);
       const { affected } = await transaction.delete(ServiceVisitEntity, { id, serviceId });
       if (affected === 0) throw new RecordNotFoundException();
       await this.attachments.markDeleted(transaction, { ownerId: id });
-      await this.recalculateDates(transaction, serviceId);
+      await this.updateServiceRow(transaction, service);
     });
   }
 
-  /** The caller holds the lock on the service's row. */
-  async recalculateDates(transaction: EntityManager, serviceId: string): Promise<void> {
-    const service = await transaction.findOneByOrFail(ServiceEntity, { id: serviceId });
+  /**
+   * Writes `changes` and the dates that follow from them. The caller holds the service's row lock.
+   * It is one UPDATE, because a second would lock the vendor and the location to recheck the foreign
+   * keys, and could deadlock with their deletion.
+   */
+  async updateServiceRow(
+    transaction: EntityManager,
+    service: ServiceEntity,
+    changes: Partial<ServiceEntity> = {},
+  ): Promise<void> {
+    const { id, intervalDays, firstDueAt } = { ...service, ...changes };
     const latestVisit = await transaction.findOne(ServiceVisitEntity, {
-      where: { serviceId },
+      where: { serviceId: id },
       order: { date: 'DESC' },
     });
-    await transaction.update(ServiceEntity, serviceId, {
+    await transaction.update(ServiceEntity, id, {
+      ...changes,
       lastDoneAt: latestVisit?.date ?? null,
-      nextDueAt: latestVisit ? addDays(latestVisit.date, service.intervalDays) : service.firstDueAt,
+      nextDueAt: latestVisit ? addDays(latestVisit.date, intervalDays) : firstDueAt,
     });
   }
 

@@ -112,8 +112,7 @@ export class ServicesService {
         });
       }
       const firstDueAt = changesDueDate ? nextDueAt : service.firstDueAt;
-      await transaction.update(ServiceEntity, id, { ...fields, firstDueAt });
-      await this.visits.recalculateDates(transaction, id);
+      await this.visits.updateServiceRow(transaction, service, { ...fields, firstDueAt });
       const owner = toAttachmentOwner(service);
       if (attachmentIds)
         await this.attachments.setAttachments(transaction, actor, owner, attachmentIds);

@@ -1,6 +1,7 @@
 import { requireBody } from '../../../test/support/api-client';
 import { createService, createVendor, uploadPdf } from '../../../test/support/facility-factories';
 import { createLocation, createOwner, listAll } from '../../../test/support/factories';
+import { runOverlapping } from '../../../test/support/lock-contention';
 import { setUpTestServer } from '../../../test/support/test-server';
 
 const server = setUpTestServer();
@@ -202,4 +203,16 @@ test('attachmentId attaches an upload to a visit', async () => {
   const { id, url } = await uploadPdf(owner);
   const { body } = await owner.post(`/services/${service.id}/done`, { attachmentId: id });
   expect(body.fileUrl).toBe(url);
+});
+
+test("an edit does not deadlock with the deletion of the service's vendor", async () => {
+  const vendor = await createVendor(owner);
+  const service = await createService(owner, location, { vendorId: vendor.id });
+  const responses = await runOverlapping(
+    server,
+    'service_visits',
+    () => owner.patch(`/services/${service.id}`, { intervalDays: 60 }),
+    () => owner.delete(`/vendors/${vendor.id}`),
+  );
+  expect(responses.map(response => response.status)).toEqual([200, 204]);
 });

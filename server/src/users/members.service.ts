@@ -27,9 +27,10 @@ import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TemplateEntity } from '../templates/entities/template.entity';
 import { listUnauthorizedInvites, unassignInaccessibleTasks } from './access-change';
+import { assertNotLastOwner } from './assert-not-last-owner';
 import { UserEntity } from './entities/user.entity';
 import { findMember } from './find-member';
-import { lockTeamAs, rejectLastOwner } from './team-lock';
+import { lockTeamAs } from './team-lock';
 
 const NO_ACCESS: Access = { role: 'staff', locationIds: [] };
 
@@ -62,7 +63,7 @@ export class MembersService {
     return this.database.transaction(async transaction => {
       const member = await this.lockManagedMember(transaction, actor, id);
       const access = await this.validateGrant(transaction, actor, { ...member, ...input });
-      if (access.role !== 'owner') await rejectLastOwner(transaction, member);
+      if (access.role !== 'owner') await assertNotLastOwner(transaction, member);
       await transaction.update(UserEntity, id, access);
       await this.applyAccessChange(transaction, member, access);
       return toMember({ ...member, ...access }, actor);
@@ -78,7 +79,7 @@ export class MembersService {
   /** Ends access and frees the email, but keeps the name. The caller holds the team lock. */
   async endMembership(transaction: EntityManager, member: UserEntity): Promise<void> {
     const { id, orgId, email } = member;
-    await rejectLastOwner(transaction, member);
+    await assertNotLastOwner(transaction, member);
     await transaction.update(UserEntity, id, { removedAt: this.clock.now(), passwordHash: '' });
     await transaction.delete(SessionEntity, { userId: id });
     await transaction.delete(PasswordResetEntity, { userId: id });

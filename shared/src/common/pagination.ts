@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './field-schemas';
 
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 500;
 
 const limitMessage = `Use a whole number from 1 to ${MAX_PAGE_SIZE}`;

@@ -4,11 +4,11 @@ import { toEpochMs } from '../time';
 
 /** Each task that is no longer pending has exactly one of these. */
 export const COMPLIANCE_RESULTS = ['onTime', 'late', 'overdue', 'missed'] as const;
-export type ComplianceResult = (typeof COMPLIANCE_RESULTS)[number];
+type ComplianceResult = (typeof COMPLIANCE_RESULTS)[number];
 
 /** Properties of done tasks. They are reported beside the percentage and never lower it. */
 export const COMPLIANCE_FLAGS = ['outOfRange', 'skipped', 'syncedLate'] as const;
-export type ComplianceFlag = (typeof COMPLIANCE_FLAGS)[number];
+type ComplianceFlag = (typeof COMPLIANCE_FLAGS)[number];
 
 export type ComplianceCounts = Record<ComplianceResult | ComplianceFlag, number>;
 
@@ -51,7 +51,7 @@ export function getDoneCount({ onTime, late }: ComplianceCounts): number {
   return onTime + late;
 }
 
-export function getNotDoneCount({ overdue, missed }: ComplianceCounts): number {
+function getNotDoneCount({ overdue, missed }: ComplianceCounts): number {
   return overdue + missed;
 }
 

@@ -3,7 +3,7 @@ import { createTextSchema, idSchema, MAX_NOTE_LENGTH } from '../common';
 import { findLimitViolation, temperatureSchema } from '../temperature';
 import { itemIdSchema, type TemplateItem } from '../templates/template';
 
-export const MIN_NOTE_LENGTH = 5;
+const MIN_NOTE_LENGTH = 5;
 
 const SHORT_REASON_MESSAGE = `Give a reason of at least ${MIN_NOTE_LENGTH} characters`;
 
@@ -33,11 +33,11 @@ export interface AnswerError {
 
 type AnswerFields = Omit<AnswerInput, 'itemId'>;
 
-export function isNoteLongEnough(note: string | null | undefined): boolean {
+function isNoteLongEnough(note: string | null | undefined): boolean {
   return [...(note ?? '').trim()].length >= MIN_NOTE_LENGTH;
 }
 
-export function canSkipItem(item: TemplateItem): boolean {
+function canSkipItem(item: TemplateItem): boolean {
   return item.type === 'check' || item.type === 'temp';
 }
 

@@ -1,11 +1,11 @@
 import { HOUR_MS, MINUTE_MS, toEpochMs, type Instant } from '../time';
 import type { RunOutcome } from './run';
 
-export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
-export const SYNCED_LATE_THRESHOLD_MS = HOUR_MS;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+const SYNCED_LATE_THRESHOLD_MS = HOUR_MS;
 
 /** How long after a task is missed a run that was submitted in time can still arrive and count. */
-export const ARRIVAL_DEADLINE_MS = 72 * HOUR_MS;
+const ARRIVAL_DEADLINE_MS = 72 * HOUR_MS;
 
 interface RunTimes {
   submittedAt: Instant;
@@ -19,7 +19,7 @@ interface TaskWindow {
   missedAt: Instant;
 }
 
-export interface RunTiming {
+interface RunTiming {
   submittedAt: Date;
   /** The outcome by time alone, if no other run has completed the task. */
   outcome: Extract<RunOutcome, 'counted' | 'too_early' | 'after_miss'>;

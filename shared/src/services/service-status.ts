@@ -1,7 +1,6 @@
 import { addDays, countDaysBetween, type CalendarDate } from '../time';
 
-export const SERVICE_STATUSES = ['scheduled', 'expiring', 'overdue'] as const;
-export type ServiceStatus = (typeof SERVICE_STATUSES)[number];
+export type ServiceStatus = 'scheduled' | 'expiring' | 'overdue';
 
 export const SERVICE_STATUS_LABELS: Record<ServiceStatus, string> = {
   scheduled: 'On track',
@@ -9,7 +8,7 @@ export const SERVICE_STATUS_LABELS: Record<ServiceStatus, string> = {
   overdue: 'Overdue',
 };
 
-export const SERVICE_EXPIRING_DAYS = 14;
+const SERVICE_EXPIRING_DAYS = 14;
 
 /** `today` is the date at the service's location. */
 export function getServiceStatus(

@@ -6,7 +6,7 @@ import { TASK_GROUPS } from './task-group';
 import { TASK_STATUSES } from './task-status';
 
 /** Properties of a done task. */
-export const TASK_FLAGS = ['on_time', 'late', 'out_of_range', 'skipped', 'synced_late'] as const;
+const TASK_FLAGS = ['on_time', 'late', 'out_of_range', 'skipped', 'synced_late'] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];
 
 const dayOffsetSchema = z.coerce.number().int().min(-366).max(366);

@@ -8,7 +8,7 @@ import {
   type TimeOfDay,
 } from '../time';
 
-export const GRACE_PERIOD_MS = 2 * HOUR_MS;
+const GRACE_PERIOD_MS = 2 * HOUR_MS;
 
 export const TASK_STATUSES = ['pending', 'done', 'overdue', 'missed'] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];

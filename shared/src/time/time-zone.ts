@@ -8,12 +8,17 @@ function lookUpUtcOffsetMs(epochMs: number, timeZone: string): number {
   return -Date.parse(`1970-01-01T00:00:00${offset}`);
 }
 
-const dayStartOffsetCache = new Map<string, number>();
+/** For each time zone, the offset at the start of each UTC day, keyed by days since the epoch. */
+const dayStartOffsetsByZone = new Map<string, Map<number, number>>();
 
 function getDayStartOffsetMs(utcDayIndex: number, timeZone: string): number {
-  const key = `${timeZone} ${utcDayIndex}`;
-  const offset = dayStartOffsetCache.get(key) ?? lookUpUtcOffsetMs(utcDayIndex * DAY_MS, timeZone);
-  dayStartOffsetCache.set(key, offset);
+  const offsetsByDay = dayStartOffsetsByZone.get(timeZone) ?? new Map<number, number>();
+  const cachedOffset = offsetsByDay.get(utcDayIndex);
+  if (cachedOffset !== undefined) return cachedOffset;
+
+  const offset = lookUpUtcOffsetMs(utcDayIndex * DAY_MS, timeZone);
+  offsetsByDay.set(utcDayIndex, offset);
+  dayStartOffsetsByZone.set(timeZone, offsetsByDay);
   return offset;
 }
 

@@ -11,8 +11,8 @@ export const INVITE_TTL_MS = INVITE_TTL_DAYS * DAY_MS;
 
 /** `created` is an SMS invite that the server has no sender for, and that a phone must send. */
 export const OPEN_INVITE_STATUSES = ['created', 'sent'] as const;
-export type OpenInviteStatus = (typeof OPEN_INVITE_STATUSES)[number];
-export type ClosedInviteStatus = 'accepted' | 'expired' | 'revoked';
+type OpenInviteStatus = (typeof OPEN_INVITE_STATUSES)[number];
+type ClosedInviteStatus = 'accepted' | 'expired' | 'revoked';
 export type InviteStatus = OpenInviteStatus | ClosedInviteStatus;
 
 export interface Invite extends Access {
