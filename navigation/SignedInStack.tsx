@@ -1,6 +1,7 @@
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { QueryFallback } from '../components/QueryFallback';
 import { useUser } from '../hooks/useUser';
+import { ListPrefetcher } from '../screens/facility/ListPrefetcher';
 import { ReminderListener } from '../screens/inbox/ReminderListener';
 import { LocationFormScreen } from '../screens/locations/LocationFormScreen';
 import { ScheduleSync } from '../screens/tasks/ScheduleSync';
@@ -53,6 +54,7 @@ export function SignedInStack() {
     <>
       <ScreenStack screens={{ ...rootScreen, ...PUSHED_SCREENS }} />
       <ScheduleSync />
+      <ListPrefetcher />
       <ReminderListener />
     </>
   );

@@ -15,6 +15,7 @@ import { useUser } from '../../hooks/useUser';
 import { useSaveLocationMutation } from '../../store/endpoints/locations';
 import { useListTemplatesQuery } from '../../store/endpoints/templates';
 import { locationSelected } from '../../store/session-slice';
+import { canExtendToLocation } from '../templates/setup/template-offers';
 import { LocationFields } from './LocationFields';
 import { getDeviceTimeZone } from './time-zone-options';
 
@@ -42,11 +43,7 @@ export function NewLocationForm() {
   const [timeZone] = useState(getDeviceTimeZone);
   const { data: templates = [] } = useListTemplatesQuery(undefined, { skip: isFirstLocation });
   const [saveLocation] = useSaveLocationMutation();
-
-  // A template that names equipment applies only where that equipment is.
-  const hasTemplatesToOffer = templates.some(
-    ({ archived, equipmentIds }) => !archived && equipmentIds.length === 0,
-  );
+  const hasTemplatesToOffer = templates.some(canExtendToLocation);
 
   const form = useApiForm({
     initialValues: { name: '', city: '', timeZone, closedWeekdays: [], closedDates: [] },

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { canManageLocations } from '@sidetowel/shared';
 import { FallbackScreen } from '../../../components/layout/FallbackScreen';
+import { useDefaultLocationId } from '../../../hooks/useDefaultLocationId';
 import { useLocations } from '../../../hooks/useLocations';
 import { useRouteParams } from '../../../hooks/useNavigation';
 import { useNow } from '../../../hooks/useNow';
@@ -14,9 +15,10 @@ import { TemplateForm } from './TemplateForm';
 
 function NewTemplateEditor({ equipmentId }: { equipmentId?: string }) {
   const now = useNow();
-  const { locations, selectedLocation } = useLocations();
+  const { locations } = useLocations();
+  const defaultLocationId = useDefaultLocationId();
   const equipment = useListEquipmentQuery().data;
-  const location = locations.length === 1 ? locations[0] : selectedLocation;
+  const location = locations.find(({ id }) => id === defaultLocationId);
   const today = getEarliestToday(location ? [location] : locations, now);
   return (
     <TemplateForm

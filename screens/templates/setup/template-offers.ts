@@ -52,6 +52,11 @@ export function listStarterOffers(
   });
 }
 
+/** A template that names equipment applies only where that equipment is. */
+export function canExtendToLocation({ archived, equipmentIds }: Template): boolean {
+  return !archived && equipmentIds.length === 0;
+}
+
 /** The active templates that `user` can extend to the location `locationId`. */
 export function listLocationOffers(
   templates: Template[],
@@ -60,8 +65,7 @@ export function listLocationOffers(
 ): TemplateOffer<Template>[] {
   return templates
     .filter(
-      ({ archived, equipmentIds, locationIds }) =>
-        !archived && equipmentIds.length === 0 && canManageLocations(user, locationIds),
+      template => canExtendToLocation(template) && canManageLocations(user, template.locationIds),
     )
     .flatMap(template => {
       const targets = filterByIds(locations, [...template.locationIds, locationId]);
