@@ -10,12 +10,14 @@ export interface ReleaseServer {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
+/** The same flags as `npm run server`. */
+const NODE_FLAGS = ['--max-old-space-size=1024'];
 const ENTRY_PATH = path.join(__dirname, '../../server/dist/main.js');
 const LISTENING_PATTERN = /listening on (http[^"]+)/;
 
 /** Runs the compiled release entry as its own process, on a free loopback port. */
 export async function startReleaseServer(environment: NodeJS.ProcessEnv): Promise<ReleaseServer> {
-  const child = spawn(process.execPath, [ENTRY_PATH], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, ENTRY_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,

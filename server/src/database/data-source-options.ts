@@ -2,7 +2,10 @@ import path from 'node:path';
 import { TypeOverrides, types } from 'pg';
 import { DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
 
-const CONNECT_TIMEOUT_MS = 5000;
+/** Also bounds the wait for a pooled connection, so it matches the app's request timeout. */
+const CONNECT_TIMEOUT_MS = 15_000;
+
+const UUID_ARRAY_OID = 2951;
 
 class SnakeCaseNamingStrategy extends DefaultNamingStrategy {
   override columnName(propertyName: string, customName: string | undefined): string {
@@ -10,11 +13,17 @@ class SnakeCaseNamingStrategy extends DefaultNamingStrategy {
   }
 }
 
+/** UUIDs are never quoted, so this is much faster than pg's general array parser. */
+function parseUuidArray(text: string): string[] {
+  return text === '{}' ? [] : text.slice(1, -1).split(',');
+}
+
 /** By default pg turns a `date` into a `Date` in the process zone, and a count into a string. */
 function createTypeParsers(): TypeOverrides {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.DATE, String);
   parsers.setTypeParser(types.builtins.INT8, Number);
+  parsers.setTypeParser(UUID_ARRAY_OID, 'text', parseUuidArray);
   return parsers;
 }
 

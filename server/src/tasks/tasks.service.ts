@@ -30,6 +30,12 @@ import {
 
 const EQUALITY_FILTERS = ['templateId', 'equipmentId', 'assigneeId', 'category'] as const;
 
+/** True when neither a location nor a range around each location's today narrows the list. */
+function isUnbounded({ locationId, current, group, status, fromDayOffset }: TaskFilters): boolean {
+  const isRecentOnly = current || group || status === 'pending' || status === 'overdue';
+  return !locationId && !isRecentOnly && fromDayOffset === undefined;
+}
+
 @Injectable()
 export class TasksService {
   constructor(
@@ -41,6 +47,10 @@ export class TasksService {
   async listTasks(actor: Actor, listQuery: TaskListQuery): Promise<Page<Task>> {
     const now = this.clock.now();
     const query = await this.createFilteredQuery(actor, listQuery, now);
+    if (isUnbounded(listQuery)) {
+      // Redundant as a filter. It lets PostgreSQL read the organization's index in page order.
+      query.andWhere('task.orgId = :orgId', { orgId: actor.orgId });
+    }
     // Pages over ids first, so that the joins for names run on one page of rows only.
     const page = await fetchPage(
       query.select(['task.id', 'task.dueDate', 'task.dueAt']),

@@ -7,6 +7,7 @@ import { LocationRecord } from '../../scope/location-record';
 // Migrations define these two, because TypeORM cannot express NULLS NOT DISTINCT or INCLUDE.
 @Index('tasks_occurrence_key', { synchronize: false })
 @Index('tasks_location_due_date_index', { synchronize: false })
+@Index(['orgId', 'dueDate'])
 @Index(['equipmentId', 'dueDate'], { where: 'equipment_id IS NOT NULL' })
 @Index(['dueAt'], { where: 'completed_at IS NULL AND NOT hidden' })
 export class TaskEntity extends LocationRecord {
