@@ -5,6 +5,7 @@ import { chromium, type Page } from '@playwright/test';
 import { readSettings } from '@sidetowel/server/config/settings';
 import { SmtpMailer } from '@sidetowel/server/messaging/smtp-mailer';
 import sharp from 'sharp';
+import { LIGHT_COLORS } from '../theme/tokens';
 import { startBuiltPreview } from './built-preview';
 import { getChromiumLaunchOptions, PHONE_PAGE_OPTIONS, signIn } from './chromium';
 import { DEMO_OWNER, DEMO_PASSWORD } from './demo/logins';
@@ -41,7 +42,7 @@ async function saveScreens(
     screenshots.push(await page.screenshot());
   }
   await sharp(screenshots, {
-    join: { across: screenshots.length, shim: 32, background: 'transparent' },
+    join: { across: screenshots.length, shim: 32, background: LIGHT_COLORS.seam },
   })
     .png({ palette: true })
     .toFile(`${OUTPUT_DIRECTORY}/${fileName}`);

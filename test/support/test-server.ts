@@ -11,10 +11,12 @@ export const START_INSTANT = '2027-03-01T14:00:00Z';
 
 /**
  * Starts the real server on a new database, with a stopped clock and a real SMTP catcher. Jobs run
- * only when a test calls them. `overrides` replaces server options.
+ * only when a test calls them. `restoreData` runs before the server starts, and the other
+ * properties replace server options.
  */
-export async function startTestServer(overrides = {}) {
+export async function startTestServer({ restoreData, ...overrides } = {}) {
   const deployment = await createTemporaryDeployment();
+  await restoreData?.(deployment.environment);
   const { messages } = deployment;
   const clock = new AdjustableClock();
   clock.set(START_INSTANT);
