@@ -98,3 +98,37 @@ test.each([
   await app.press(task.title);
   expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
 });
+
+describe('after a cached list causes a render error', () => {
+  beforeEach(async () => {
+    await app.openTask();
+    app.api.setFault(FAULTS.serverError, '/task-runs');
+    await app.submitReading('38');
+
+    const { storedValues } = app.device;
+    const key = [...storedValues.keys()].find(name => name.startsWith('cache/listLocations'));
+    const record = JSON.parse(storedValues.get(key));
+    storedValues.set(key, JSON.stringify({ ...record, entry: { ...record.entry, data: [null] } }));
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    await app.restart();
+    consoleError.mockRestore();
+  });
+
+  test('Restart shows the task list again, with the queued run', async () => {
+    await app.press('Restart');
+    await app.press('Tasks', 'tab');
+    expect(screen.getByText('Pending sync')).toBeOnTheScreen();
+  });
+
+  test('Restart keeps the error from returning at the next start, even offline', async () => {
+    await app.setOnline(false);
+    await app.press('Restart');
+    await app.restart();
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+  });
+
+  test('Sign out clears everything but the queue', async () => {
+    await app.press('Sign out');
+    expect(listStoredKeyTypes()).toEqual(['queue']);
+  });
+});

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { FeedbackProvider } from './components/feedback/FeedbackProvider';
+import { RenderErrorBoundary } from './components/layout/RenderErrorBoundary';
 import { ServicesContext } from './hooks/useServices';
 import { AppNavigator } from './navigation/AppNavigator';
 import { createAppServices, type AppOptions } from './services/app-services';
@@ -31,7 +32,9 @@ export function App(options: AppOptions) {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <StoreProvider store={store}>
-            <FeedbackProvider>{isRestored && <AppNavigator />}</FeedbackProvider>
+            <RenderErrorBoundary>
+              <FeedbackProvider>{isRestored && <AppNavigator />}</FeedbackProvider>
+            </RenderErrorBoundary>
           </StoreProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TONES, type Tone } from '../theme/tones';
 import { Icon } from './Icon';
@@ -11,7 +12,7 @@ export interface BadgeProps {
   icon?: LucideIcon;
 }
 
-export function Badge({ label, tone, icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone, icon }: BadgeProps) {
   const { color, tintClass } = TONES[tone];
   return (
     <View className={clsx('flex-row items-center gap-1 rounded-full px-2.5 py-1', tintClass)}>
@@ -21,4 +22,4 @@ export function Badge({ label, tone, icon }: BadgeProps) {
       </Typography>
     </View>
   );
-}
+});

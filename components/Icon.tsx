@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../hooks/useColors';
 import { ICON_SIZES, type ColorName } from '../theme/tokens';
@@ -12,14 +13,14 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ icon: Glyph, color = 'iron', size = 'medium' }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'iron',
+  size = 'medium',
+}: IconProps) {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Glyph color={colors[color]} size={ICON_SIZES[size]} />
-    </View>
-  );
-}
+  return <Glyph color={colors[color]} size={ICON_SIZES[size]} />;
+});
 
 export function IconTile({ icon, tone = 'brand' }: { icon: LucideIcon; tone?: Tone }) {
   return (

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TONES, type Tone } from '../theme/tones';
 
@@ -10,7 +11,12 @@ interface ProgressBarProps {
   className?: string;
 }
 
-export function ProgressBar({ fraction, label, tone = 'brand', className }: ProgressBarProps) {
+export const ProgressBar = memo(function ProgressBar({
+  fraction,
+  label,
+  tone = 'brand',
+  className,
+}: ProgressBarProps) {
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -27,4 +33,4 @@ export function ProgressBar({ fraction, label, tone = 'brand', className }: Prog
       />
     </View>
   );
-}
+});

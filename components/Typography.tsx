@@ -28,6 +28,11 @@ const COLOR_CLASSES: Partial<Record<ColorName, string>> = {
   danger: 'text-danger',
 };
 
+/** Keeps "2:00 PM" and "38 °F" from breaking across lines. */
+function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) (AM|PM|°[CF])\b/g, '$1\u00A0$2');
+}
+
 interface TypographyProps extends TextProps {
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
@@ -37,6 +42,7 @@ export function Typography({
   variant = 'body',
   color = 'iron',
   className,
+  children,
   ...props
 }: TypographyProps) {
   const { classes, maxScale } = VARIANTS[variant];
@@ -45,6 +51,8 @@ export function Typography({
       className={clsx(classes, COLOR_CLASSES[color], className)}
       maxFontSizeMultiplier={maxScale}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? joinNumbersToUnits(children) : children}
+    </Text>
   );
 }

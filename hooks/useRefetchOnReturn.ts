@@ -1,13 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 
 /** Refetches when a screen regains focus. A tab stays mounted, so it gets no refetch on mount. */
 export function useRefetchOnReturn({ refetch }: { refetch(): unknown }): void {
-  const isFocused = useIsFocused();
-  const wasFocusedRef = useRef(isFocused);
+  const wasBlurredRef = useRef(false);
 
-  useEffect(() => {
-    if (isFocused && !wasFocusedRef.current) refetch();
-    wasFocusedRef.current = isFocused;
-  }, [isFocused, refetch]);
+  useFocusEffect(
+    useCallback(() => {
+      if (wasBlurredRef.current) refetch();
+      return () => {
+        wasBlurredRef.current = true;
+      };
+    }, [refetch]),
+  );
 }

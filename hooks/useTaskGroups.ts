@@ -1,13 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import {
-  getTaskGroup,
-  isCurrentTask,
-  type Task,
-  type TaskFilters,
-  type TaskGroup,
-} from '@sidetowel/shared';
+import type { Task, TaskFilters, TaskGroup } from '@sidetowel/shared';
 import { useMemo } from 'react';
-import { applyQueue, type WithQueuedRun } from '../services/sync/apply-queue';
+import type { WithQueuedRun } from '../services/sync/apply-queue';
 import { useListTasksByGroupInfiniteQuery } from '../store/endpoints/tasks';
 import {
   countUnloadedTasks,
@@ -16,10 +10,9 @@ import {
   sortGroupTasks,
 } from '../store/task-group-pages';
 import { useCachedLocations, useCachedSchedules } from './useCachedSchedules';
+import { useClassifiedTasks } from './useClassifiedTasks';
 import { useLocations } from './useLocations';
 import { usePolling } from './usePolling';
-import { useQueuedRuns } from './useQueuedRuns';
-import { useUser } from './useUser';
 
 export interface GroupedTasks {
   group: TaskGroup;
@@ -59,9 +52,6 @@ function useCoveringLocationIds(filters: TaskFilters): string[] | undefined {
 
 /** The tasks that match `filters`, grouped by status at `now`. `filters` must be memoized. */
 export function useTaskGroups(filters: TaskFilters, now: number) {
-  const user = useUser();
-  const queuedRuns = useQueuedRuns();
-  const { locationsById } = useLocations();
   const coveringIds = useCoveringLocationIds(filters);
   const scheduleQuery = useCachedSchedules(coveringIds ?? []);
   const pagedQuery = useListTasksByGroupInfiniteQuery(
@@ -71,26 +61,27 @@ export function useTaskGroups(filters: TaskFilters, now: number) {
   const cachedTasks = scheduleQuery.currentData;
   const pages = pagedQuery.currentData?.pages;
 
-  const groups = useMemo(() => {
-    const serverTasks = pages
-      ? listPagedTasks(pages)
-      : (cachedTasks ?? []).filter(task => matchesFilters(task, filters));
-    const tasksByGroup = new Map<TaskGroup, WithQueuedRun[]>(
-      listTaskGroups(filters).map(group => [group, []]),
-    );
-    for (const serverTask of serverTasks) {
-      const task = applyQueue(serverTask, queuedRuns, user);
-      const timeZone = locationsById.get(task.locationId)?.timeZone ?? task.timeZone;
-      if (!filters.current || isCurrentTask(task, now, timeZone))
-        tasksByGroup.get(getTaskGroup(task, now, timeZone))?.push(task);
-    }
+  const serverTasks = useMemo(
+    () =>
+      pages ? listPagedTasks(pages) : cachedTasks?.filter(task => matchesFilters(task, filters)),
+    [pages, cachedTasks, filters],
+  );
+  const entries = useClassifiedTasks(serverTasks, now);
 
-    return [...tasksByGroup].map(([group, tasks]): GroupedTasks => ({
-      group,
-      tasks: sortGroupTasks(group, tasks, { isPaged: pages !== undefined }),
-      count: tasks.length + countUnloadedTasks(pages ?? [], group),
-    }));
-  }, [cachedTasks, pages, filters, queuedRuns, user, locationsById, now]);
+  const groups = useMemo(
+    () =>
+      listTaskGroups(filters).map((group): GroupedTasks => {
+        const tasks = entries
+          .filter(entry => entry.group === group && (entry.isCurrent || !filters.current))
+          .map(entry => entry.task);
+        return {
+          group,
+          tasks: sortGroupTasks(group, tasks, { isPaged: pages !== undefined }),
+          count: tasks.length + countUnloadedTasks(pages ?? [], group),
+        };
+      }),
+    [entries, pages, filters],
+  );
 
   return { query: coveringIds ? scheduleQuery : pagedQuery, groups };
 }

@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { clsx } from 'clsx';
 import { useState } from 'react';
 import { Pressable, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -13,7 +12,7 @@ import {
   type LucideIcon,
 } from '../components/icons';
 import { Typography } from '../components/Typography';
-import { SHADOWS } from '../theme/tokens';
+import { SHADOWS, SIZES } from '../theme/tokens';
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
@@ -52,12 +51,11 @@ export function SlidingTabBar({ state, navigation, insets }: BottomTabBarProps) 
 
   return (
     <View
-      className={clsx(
-        'absolute w-full max-w-column self-center px-3',
-        insets.bottom === 0 && 'pb-3',
-      )}
-      style={{ bottom: insets.bottom }}
+      className="absolute bottom-0 w-full max-w-column self-center px-tab-bar-margin"
+      style={{ paddingBottom: Math.max(insets.bottom, SIZES['tab-bar-margin']) }}
     >
+      {/* Hides the rows that scroll past the lower half of the bar. */}
+      <View className="absolute inset-0 top-8 bg-linen" />
       <View
         className="h-tab-bar rounded-full border border-flour bg-surface p-1"
         style={SHADOWS.floating}

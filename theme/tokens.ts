@@ -67,6 +67,7 @@ export const SIZES = {
   /** The width to which content is limited on a tablet. */
   column: 680,
   'tab-bar': 64,
+  'tab-bar-margin': 12,
 };
 
 export const ICON_SIZES = { small: 14, inline: 16, medium: 20, large: 24, hero: 32 };

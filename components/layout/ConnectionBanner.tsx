@@ -25,6 +25,8 @@ export function RefreshSpinner({ query }: { query: QueryResult }) {
   return isSlow ? <Spinner label="Refreshing" /> : null;
 }
 
+const formatRunCount = (count: number) => pluralize('run', count, true);
+
 function describeDataAge(query: QueryResult | undefined, now: number): string | false {
   const ageMs = now - (query?.fulfilledTimeStamp || now);
   return ageMs >= MINUTE_MS && `Updated ${formatDuration(ageMs)} ago.`;
@@ -38,25 +40,26 @@ function useBannerContent(query: QueryResult | undefined) {
   const failedCount = unsentRuns.filter(run => run.syncState !== 'local').length;
   // `error`, unlike `isError`, stays set while the query is retried, so the banner does not blink.
   const isStale = query?.error !== undefined && getUsableData(query) !== undefined;
-  const unsentText = pluralize('run', unsentRuns.length, true);
 
   if (failedCount > 0) {
     return {
       icon: CloudAlertIcon,
       isFailure: true,
-      text: `${pluralize('run', failedCount, true)} failed to sync. Tap to review.`,
+      text: `${formatRunCount(failedCount)} failed to sync. Tap to review.`,
     };
   }
   if (!isOnline || isStale) {
     const sentences = [
       isOnline ? 'Server not answering.' : 'Offline.',
       unsentRuns.length > 0 &&
-        `${unsentText} ${pluralize('is', unsentRuns.length)} saved on this phone.`,
+        `${formatRunCount(unsentRuns.length)} ${pluralize('is', unsentRuns.length)} saved on this phone.`,
       describeDataAge(query, now),
     ];
     return { icon: CloudOffIcon, text: sentences.filter(Boolean).join(' ') };
   }
-  return isSendingSlowly ? { icon: RefreshCwIcon, text: `Sending ${unsentText}…` } : null;
+  return isSendingSlowly
+    ? { icon: RefreshCwIcon, text: `Sending ${formatRunCount(unsentRuns.length)}…` }
+    : null;
 }
 
 /** Says when the phone is offline, how old the data is, and what is waiting to sync. */

@@ -1,4 +1,5 @@
 import { MAX_UNREAD_COUNT } from '@sidetowel/shared';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useReminderSummary } from '../../hooks/useReminderSummary';
@@ -10,7 +11,7 @@ export function formatUnreadCount(count: number): string {
   return count < MAX_UNREAD_COUNT ? String(count) : `${MAX_UNREAD_COUNT - 1}+`;
 }
 
-export function InboxButton() {
+export const InboxButton = memo(function InboxButton() {
   const navigation = useAppNavigation();
   const unreadCount = useReminderSummary()?.unreadCount ?? 0;
   const countText = formatUnreadCount(unreadCount);
@@ -34,4 +35,4 @@ export function InboxButton() {
       )}
     </View>
   );
-}
+});

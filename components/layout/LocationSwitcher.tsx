@@ -1,5 +1,5 @@
 import pluralize from 'pluralize';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useUser } from '../../hooks/useUser';
@@ -8,7 +8,7 @@ import { Chip } from '../Chip';
 import { MapPinIcon } from '../icons';
 import { OptionSheet } from '../sheets/OptionSheet';
 
-export function LocationSwitcher() {
+export const LocationSwitcher = memo(function LocationSwitcher() {
   const dispatch = useAppDispatch();
   const { role } = useUser();
   const { locations, selectedLocation, selectionLabel } = useLocations();
@@ -44,4 +44,4 @@ export function LocationSwitcher() {
       />
     </>
   );
-}
+});

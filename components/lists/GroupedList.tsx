@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useContentPadding, useRefreshControl } from '../layout/scrolling';
 import { getUsableData, QueryFallback } from '../QueryFallback';
@@ -17,6 +17,7 @@ interface GroupedListProps<Item> {
   query: PagedQueryResult;
   /** Empty sections are not shown. */
   sections: ListSection<Item>[];
+  /** If it is memoized, a row renders again only when its own item changes. */
   renderItem(item: Item): ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
@@ -52,6 +53,20 @@ function flattenSections<Item extends { id: string }>(sections: ListSection<Item
     });
 }
 
+const getRowKey = (row: Row<unknown>) => row.key;
+const getRowType = (row: Row<unknown>) => row.type;
+
+interface FramedItemProps {
+  item: unknown;
+  isFirst: boolean;
+  isLast: boolean;
+  renderItem(item: unknown): ReactElement;
+}
+
+const FramedItem = memo(function FramedItem({ item, renderItem, ...frameProps }: FramedItemProps) {
+  return <RowFrame {...frameProps}>{renderItem(item)}</RowFrame>;
+});
+
 /** The virtualized list that fills a screen. */
 export function GroupedList<Item extends { id: string }>({
   query,
@@ -68,17 +83,20 @@ export function GroupedList<Item extends { id: string }>({
   return (
     <FlashList
       data={rows}
-      keyExtractor={row => row.key}
-      getItemType={row => row.type}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
       renderItem={({ item: row }) =>
         row.type === 'title' ? (
           <View className={row.isFirst ? 'pb-3' : 'py-3'}>
             <SectionTitle {...row.titleProps} />
           </View>
         ) : (
-          <RowFrame isFirst={row.isFirst} isLast={row.isLast}>
-            {renderItem(row.item)}
-          </RowFrame>
+          <FramedItem
+            item={row.item}
+            isFirst={row.isFirst}
+            isLast={row.isLast}
+            renderItem={renderItem}
+          />
         )
       }
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}

@@ -41,8 +41,8 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const rowClasses = clsx(
-    'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4',
-    !accessory && 'pr-4',
+    'min-h-14 flex-row items-center gap-3 py-3 pl-4',
+    accessory ? 'flex-1' : 'pr-4',
   );
   const hasChevron = onPress && trailing === undefined && !accessory;
   const content = (
@@ -63,21 +63,24 @@ export function ListRow({
     </>
   );
 
+  const row = onPress ? (
+    <Pressable
+      role="button"
+      {...accessibilityProps}
+      onPress={() => onPress()}
+      className={clsx(rowClasses, 'active:bg-flour')}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View className={rowClasses}>{content}</View>
+  );
+
+  if (!accessory) return row;
   return (
-    <View className="flex-row items-center">
-      {onPress ? (
-        <Pressable
-          role="button"
-          {...accessibilityProps}
-          onPress={() => onPress()}
-          className={clsx(rowClasses, 'active:bg-flour')}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View className={rowClasses}>{content}</View>
-      )}
-      {accessory ? <View className="flex-row items-center pr-1">{accessory}</View> : null}
+    <View className="flex-row items-center pr-1">
+      {row}
+      {accessory}
     </View>
   );
 }

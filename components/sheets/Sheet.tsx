@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '../../theme/tokens';
@@ -21,12 +21,17 @@ const HAS_DISMISS_EVENT = Platform.OS === 'ios';
 export function Sheet({ title, isOpen, onClose, onClosed, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
   const wasOpenRef = useRef(false);
+  const [hasOpened, setHasOpened] = useState(isOpen);
 
   useEffect(() => {
     const wasOpen = wasOpenRef.current;
     wasOpenRef.current = isOpen;
     if (wasOpen && !isOpen && !HAS_DISMISS_EVENT) onClosed?.();
   }, [isOpen, onClosed]);
+
+  // Most sheets are never opened. One that has been stays mounted, to receive `onDismiss`.
+  if (isOpen && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
 
   return (
     <Modal

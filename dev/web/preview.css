@@ -52,8 +52,12 @@ input.text-transparent {
   background: var(--color-linen);
 }
 
-/* A phone keeps a covered screen laid out. Without layout, its lists would measure rows as zero. */
-[aria-hidden='true'][style*='display: none'] {
+/*
+ * A phone keeps a covered screen or an unfocused tab laid out, and does not draw it. Without layout,
+ * its lists would measure rows as zero.
+ */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
   visibility: hidden;
 }
@@ -61,4 +65,9 @@ input.text-transparent {
 /* On a phone, text in a row can shrink below its longest word. */
 :where([dir='auto']) {
   min-width: 0;
+}
+
+/* On a phone, an icon in a row does not shrink. */
+svg {
+  flex-shrink: 0;
 }

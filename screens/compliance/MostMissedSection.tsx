@@ -6,11 +6,11 @@ import {
   type MissedTemplate,
 } from '@sidetowel/shared';
 import { CATEGORY_ICONS } from '../../components/domain-icons';
+import { formatCount } from '../../components/format-count';
 import { CircleCheckIcon } from '../../components/icons';
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
-import { formatCount } from './compliance-text';
 import { useDrillDown } from './useDrillDown';
 
 function describeLocations({ locationIds }: MissedTemplate, report: ComplianceReport) {

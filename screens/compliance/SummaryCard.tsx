@@ -13,10 +13,11 @@ import pluralize from 'pluralize';
 import { Pressable, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { formatCount } from '../../components/format-count';
 import { TrendingDownIcon, TrendingUpIcon } from '../../components/icons';
 import { joinDetails } from '../../components/lists/ListRow';
 import { Typography } from '../../components/Typography';
-import { COUNT_LABELS, formatCount, formatDoneRatio, formatPercent } from './compliance-text';
+import { COUNT_LABELS, formatDoneRatio, formatPercent } from './compliance-text';
 import { useDrillDown } from './useDrillDown';
 
 const FILL_CLASSES: Partial<Record<keyof ComplianceCounts, string>> = {

@@ -8,6 +8,7 @@ import {
   type ComplianceCounts,
   type DayRange,
 } from '@sidetowel/shared';
+import { formatCount } from '../../components/format-count';
 import { joinDetails } from '../../components/lists/ListRow';
 import type { Tone } from '../../theme/tones';
 
@@ -36,10 +37,6 @@ export function getPercentTone(percent: number | null): Tone {
 
 export function formatPercent(percent: number | null): string {
   return percent === null ? NO_PERCENT_TEXT : `${percent}%`;
-}
-
-export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
 }
 
 /** "386 of 420 done". */

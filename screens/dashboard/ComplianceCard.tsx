@@ -10,17 +10,13 @@ import {
 } from '@sidetowel/shared';
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
+import { formatCount } from '../../components/format-count';
 import { Icon } from '../../components/Icon';
 import { ChevronRightIcon } from '../../components/icons';
 import { Typography } from '../../components/Typography';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useUser } from '../../hooks/useUser';
-import {
-  formatCount,
-  formatDoneRatio,
-  formatNonzeroCounts,
-  formatPercent,
-} from '../compliance/compliance-text';
+import { formatDoneRatio, formatNonzeroCounts, formatPercent } from '../compliance/compliance-text';
 import { useDrillDown } from '../compliance/useDrillDown';
 import type { DashboardCardProps } from './dashboard-card';
 

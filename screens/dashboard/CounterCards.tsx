@@ -2,6 +2,7 @@ import { TASK_COUNTER_GROUPS, type TaskCounters } from '@sidetowel/shared';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { formatCount } from '../../components/format-count';
 import { Icon } from '../../components/Icon';
 import {
   AlarmClockIcon,
@@ -15,7 +16,6 @@ import { Typography } from '../../components/Typography';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import type { ColorName } from '../../theme/tokens';
-import { formatCount } from '../compliance/compliance-text';
 import { CARD_TITLES, type DashboardCardProps } from './dashboard-card';
 
 type CounterName = keyof TaskCounters | 'expiringDocuments';

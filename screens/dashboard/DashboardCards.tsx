@@ -1,4 +1,5 @@
 import { DASHBOARD_WINDOW_DAYS, type DashboardCardId } from '@sidetowel/shared';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { OutOfRangeSection } from '../compliance/OutOfRangeSection';
 import { ComplianceCard } from './ComplianceCard';
@@ -6,7 +7,10 @@ import { DocumentCounterCard, TaskCounterCard } from './CounterCards';
 import type { DashboardCardProps } from './dashboard-card';
 import { LocationsCard } from './LocationsCard';
 
-function DashboardCard({ id, ...props }: DashboardCardProps & { id: DashboardCardId }) {
+const DashboardCard = memo(function DashboardCard({
+  id,
+  ...props
+}: DashboardCardProps & { id: DashboardCardId }) {
   switch (id) {
     case 'compliance':
       return <ComplianceCard {...props} />;
@@ -27,17 +31,20 @@ function DashboardCard({ id, ...props }: DashboardCardProps & { id: DashboardCar
         />
       );
   }
-}
+});
 
 /** Adjacent counters share a row, and every other card takes the full width. */
 export function DashboardCards({
   cardIds,
-  ...props
+  dashboard,
+  locationId,
 }: DashboardCardProps & { cardIds: DashboardCardId[] }) {
+  // This tab stays mounted behind a run, so its update must not delay the response to Submit.
+  const deferredDashboard = useDeferredValue(dashboard);
   return (
     <View className="flex-row flex-wrap gap-3">
       {cardIds.map(id => (
-        <DashboardCard key={id} id={id} {...props} />
+        <DashboardCard key={id} id={id} dashboard={deferredDashboard} locationId={locationId} />
       ))}
     </View>
   );

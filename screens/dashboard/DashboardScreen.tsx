@@ -51,7 +51,7 @@ export function DashboardScreen() {
   const user = useUser();
   const now = useNow();
   const { locations, selectedLocation } = useLocations();
-  const { query, dashboard, refetch } = useDashboard(selectedLocation, now);
+  const { query, dashboard, refetch } = useDashboard(selectedLocation?.id, now);
   const today = getReferenceDate(selectedLocation ? [selectedLocation] : locations, now);
   const cardIds = listVisibleCardIds(user, dashboard);
   const customizeAction = {

@@ -1,16 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import {
   createTaskCounters,
-  getTaskGroup,
   TASK_COUNTER_GROUPS,
-  type Location,
   type LocationSchedule,
   type TaskCounters,
 } from '@sidetowel/shared';
 import { useMemo } from 'react';
 import { getUsableData } from '../../components/QueryFallback';
+import { useClassifiedTasks } from '../../hooks/useClassifiedTasks';
 import { usePolling } from '../../hooks/usePolling';
-import { useQueuedRuns } from '../../hooks/useQueuedRuns';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useRunsMissingFromQuery } from '../../hooks/useRunsMissingFromQuery';
 import { useUser } from '../../hooks/useUser';
@@ -22,47 +20,45 @@ import { applyCompletedTask } from './apply-completed-task';
 /** Counts the cached schedule that the lists show, so both agree offline and as time passes. */
 function useScheduleCounters(
   schedule: LocationSchedule | undefined,
-  location: Location | undefined,
   now: number,
 ): TaskCounters | undefined {
-  const user = useUser();
-  const queuedRuns = useQueuedRuns();
-  return useMemo(() => {
-    if (!schedule || !location) return undefined;
-    const groups = schedule.tasks.map(task =>
-      getTaskGroup(applyQueue(task, queuedRuns, user), now, location.timeZone),
-    );
-    return createTaskCounters(
-      name => groups.filter(group => group === TASK_COUNTER_GROUPS[name]).length,
-    );
-  }, [schedule, location, queuedRuns, user, now]);
+  const entries = useClassifiedTasks(schedule?.tasks, now);
+  return useMemo(
+    () =>
+      schedule &&
+      createTaskCounters(
+        name => entries.filter(({ group }) => group === TASK_COUNTER_GROUPS[name]).length,
+      ),
+    [schedule, entries],
+  );
 }
 
-/** The dashboard of `location`, or of all locations, including the runs queued on this phone. */
-export function useDashboard(location: Location | undefined, now: number) {
+/** The dashboard of `locationId`, or of all locations, including the runs queued on this phone. */
+export function useDashboard(locationId: string | undefined, now: number) {
   const user = useUser();
-  const query = useGetDashboardQuery({ locationId: location?.id }, usePolling());
-  const scheduleQuery = useGetScheduleQuery(location?.id ?? skipToken);
-  const scheduleCounters = useScheduleCounters(scheduleQuery.currentData, location, now);
+  const query = useGetDashboardQuery({ locationId }, usePolling());
+  const scheduleQuery = useGetScheduleQuery(locationId ?? skipToken);
+  const scheduleCounters = useScheduleCounters(scheduleQuery.currentData, now);
+  const missingRuns = useRunsMissingFromQuery(query);
   useRefetchOnReturn(query);
 
-  const completedTasks = useRunsMissingFromQuery(query)
-    .filter(
-      ({ task }) => task.completedAt === null && (!location || task.locationId === location.id),
-    )
-    .map(queuedRun => applyQueue(queuedRun.task, [queuedRun], user))
-    .filter(task => task.completedAt !== null);
   const serverDashboard = getUsableData(query);
-  const dashboard =
-    serverDashboard &&
-    completedTasks.reduce(
-      (result, task) => applyCompletedTask(result, task, query.fulfilledTimeStamp ?? now),
-      serverDashboard,
-    );
+  const fetchedAtMs = query.fulfilledTimeStamp ?? now;
+  const dashboard = useMemo(() => {
+    if (!serverDashboard) return undefined;
+    const updatedDashboard = missingRuns
+      .filter(
+        ({ task }) => task.completedAt === null && (!locationId || task.locationId === locationId),
+      )
+      .map(queuedRun => applyQueue(queuedRun.task, [queuedRun], user))
+      .filter(task => task.completedAt !== null)
+      .reduce((result, task) => applyCompletedTask(result, task, fetchedAtMs), serverDashboard);
+    return { ...updatedDashboard, ...scheduleCounters };
+  }, [serverDashboard, fetchedAtMs, missingRuns, locationId, user, scheduleCounters]);
 
   return {
     query,
-    dashboard: dashboard && { ...dashboard, ...scheduleCounters },
-    refetch: () => Promise.all([query.refetch(), location && scheduleQuery.refetch()]),
+    dashboard,
+    refetch: () => Promise.all([query.refetch(), locationId && scheduleQuery.refetch()]),
   };
 }

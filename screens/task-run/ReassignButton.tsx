@@ -1,24 +1,26 @@
-import { canAccessLocation, ROLE_LABELS, type Task } from '@sidetowel/shared';
+import { ROLE_LABELS, type Task } from '@sidetowel/shared';
 import { useState } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { UserPlusIcon } from '../../components/icons';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
-import { useListMembersQuery } from '../../store/endpoints/members';
+import { useLocationMembers } from '../../hooks/useLocationMembers';
 import { useAssignTaskMutation } from '../../store/endpoints/tasks';
 
 export function ReassignButton({ task }: { task: Task }) {
   const { showToast } = useFeedback();
   const [isOpen, setIsOpen] = useState(false);
-  const { data: members = [] } = useListMembersQuery();
+  const members = useLocationMembers(task.locationId);
   const [assignTask] = useAssignTaskMutation();
   const [reassign] = useAsyncAction(async (assigneeId: string | null) => {
     const { assigneeName } = await assignTask({ id: task.id, assigneeId }).unwrap();
     showToast(assigneeName ? `Assigned to ${assigneeName}` : 'Unassigned');
   });
-  const memberOptions = members
-    .filter(member => canAccessLocation(member, task.locationId))
-    .map(({ id, name, role }) => ({ value: id, label: name, description: ROLE_LABELS[role] }));
+  const memberOptions = members.map(({ id, name, role }) => ({
+    value: id,
+    label: name,
+    description: ROLE_LABELS[role],
+  }));
 
   return (
     <>

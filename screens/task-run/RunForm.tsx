@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { TextField } from '../../components/forms/TextField';
@@ -16,7 +16,6 @@ import { useRunFlow, type RunFlow, type RunFlowOptions } from './useRunFlow';
 
 interface RunFormProps extends Omit<RunFlowOptions, 'onSubmitted'> {
   warning?: string | null;
-  headerAction?: ReactNode;
 }
 
 function RunIntroduction({ flow, warning }: { flow: RunFlow } & Pick<RunFormProps, 'warning'>) {
@@ -40,7 +39,8 @@ function RunIntroduction({ flow, warning }: { flow: RunFlow } & Pick<RunFormProp
   );
 }
 
-export function RunForm({ warning, headerAction, ...formOptions }: RunFormProps) {
+/** Memoized, so that a refetch of the task or a change to the queue does not render the items. */
+const RunFormBody = memo(function RunFormBody({ warning, ...formOptions }: RunFormProps) {
   const navigation = useAppNavigation();
   const { showToast } = useFeedback();
   const flow = useRunFlow({
@@ -55,7 +55,7 @@ export function RunForm({ warning, headerAction, ...formOptions }: RunFormProps)
   const canDiscard = !formOptions.originalSubmittedAt && states.some(state => state.isAnswered);
 
   return (
-    <TaskFrame task={draft.task} headerAction={headerAction}>
+    <>
       <View className="mx-page -mt-1 mb-2 flex-row items-center gap-3">
         <ProgressBar
           label="Items done"
@@ -75,6 +75,17 @@ export function RunForm({ warning, headerAction, ...formOptions }: RunFormProps)
         }
       />
       <RunFooter flow={flow} />
+    </>
+  );
+});
+
+export function RunForm({
+  headerAction,
+  ...bodyProps
+}: RunFormProps & { headerAction?: ReactNode }) {
+  return (
+    <TaskFrame task={bodyProps.initialDraft.task} headerAction={headerAction}>
+      <RunFormBody {...bodyProps} />
     </TaskFrame>
   );
 }

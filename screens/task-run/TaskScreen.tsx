@@ -8,6 +8,7 @@ import { useServices, useSessionServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useUser } from '../../hooks/useUser';
 import { convertDraftUnit, createDraft, type RunDraft } from '../../services/drafts/run-draft';
+import type { WithQueuedRun } from '../../services/sync/apply-queue';
 import type { QueuedRun } from '../../services/sync/queued-run';
 import { RunRecordView } from '../run-record/RunRecordView';
 import { ReassignButton } from './ReassignButton';
@@ -40,10 +41,11 @@ function TaskContent({ taskId }: { taskId: string }) {
   const user = useUser();
   const { device } = useServices();
   const { drafts } = useSessionServices();
-  const { task: taskWithQueue, query } = useTask(taskId);
+  const { task: loadedTask, query } = useTask(taskId);
   const [runId] = useState(() => device.createUuid());
-  // Set at the first edit. From then on, a coworker's run or a template edit keeps the form open.
+  // Set at the first edit. From then on, the form stays open whatever happens to the task.
   const [pinnedDraft, setPinnedDraft] = useState<RunDraft>();
+  const taskWithQueue: WithQueuedRun<TaskDetail> | undefined = loadedTask ?? pinnedDraft?.task;
 
   if (!taskWithQueue)
     return (
@@ -77,7 +79,7 @@ function TaskContent({ taskId }: { taskId: string }) {
       initialDraft={draft}
       warning={recordedRunId === draft.runId ? null : getWarning(task, now)}
       headerAction={headerAction}
-      onEdited={() => setPinnedDraft(draft)}
+      onEdited={setPinnedDraft}
     />
   );
 }

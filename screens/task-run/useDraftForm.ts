@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSessionServices } from '../../hooks/useServices';
 import { BLANK_ANSWER, type DraftAnswer, type RunDraft } from '../../services/drafts/run-draft';
 
@@ -7,7 +7,8 @@ export interface DraftFormOptions {
   initialDraft: RunDraft;
   /** Set when fixing a queued run, which keeps its time and is stored in the queue, not as a draft. */
   originalSubmittedAt?: string;
-  onEdited?(): void;
+  /** Receives the draft that the form opened with. Must be memoized. */
+  onEdited?(openedDraft: RunDraft): void;
   onSubmitted(): void;
 }
 
@@ -22,40 +23,40 @@ export function useDraftForm({
   onSubmitted,
 }: DraftFormOptions) {
   const session = useSessionServices();
-  const [{ answers, extraFiles, reason, ...fixedFields }] = useState(initialDraft);
+  const [openedDraft] = useState(initialDraft);
+  const { answers, extraFiles, reason } = openedDraft;
   const [hasStorageError, setHasStorageError] = useState(false);
   const isSubmittedRef = useRef(false);
 
-  const { values, setValues, submitForm } = useFormik<DraftValues>({
+  async function submitValues(submittedValues: DraftValues): Promise<void> {
+    if (isSubmittedRef.current) return;
+    isSubmittedRef.current = true;
+    onEdited?.(openedDraft);
+    const submittedAt = originalSubmittedAt ?? new Date().toISOString();
+    await session
+      .submitDraft({ ...openedDraft, ...submittedValues }, submittedAt)
+      .then(onSubmitted, () => {
+        isSubmittedRef.current = false;
+        setHasStorageError(true);
+      });
+  }
+
+  const { values, setValues } = useFormik<DraftValues>({
     initialValues: { answers, extraFiles, reason },
     validateOnChange: false,
-    async onSubmit(submittedValues) {
-      if (isSubmittedRef.current) return;
-      isSubmittedRef.current = true;
-      onEdited?.();
-      const submittedAt = originalSubmittedAt ?? new Date().toISOString();
-      await session
-        .submitDraft({ ...fixedFields, ...submittedValues }, submittedAt)
-        .then(onSubmitted, () => {
-          isSubmittedRef.current = false;
-          setHasStorageError(true);
-        });
-    },
+    onSubmit: submitValues,
   });
-  const draft: RunDraft = { ...fixedFields, ...values };
+  const draft = useMemo<RunDraft>(() => ({ ...openedDraft, ...values }), [openedDraft, values]);
+  const [uneditedDraft] = useState(draft);
 
-  const saveDraft = useEffectEvent(() => {
-    if (originalSubmittedAt || isSubmittedRef.current) return;
-    onEdited?.();
+  useEffect(() => {
+    if (draft === uneditedDraft || originalSubmittedAt || isSubmittedRef.current) return;
+    onEdited?.(openedDraft);
     session.drafts.saveDraft(draft).then(
       () => setHasStorageError(false),
       () => setHasStorageError(true),
     );
-  });
-  const [initialValues] = useState(values);
-  useEffect(() => {
-    if (values !== initialValues) saveDraft();
-  }, [values, initialValues]);
+  }, [draft, uneditedDraft, openedDraft, originalSubmittedAt, onEdited, session]);
 
   const updateDraft = useCallback(
     (changes: Partial<DraftValues>) => void setValues(current => ({ ...current, ...changes })),
@@ -74,5 +75,8 @@ export function useDraftForm({
     [setValues],
   );
 
-  return { draft, updateDraft, updateAnswer, submitDraft: submitForm, hasStorageError };
+  // Formik's `submitForm` would render the form twice for a validation that the caller has done.
+  const submitDraft = () => submitValues(values);
+
+  return { draft, updateDraft, updateAnswer, submitDraft, hasStorageError };
 }

@@ -1,16 +1,11 @@
-import {
-  canAccessLocation,
-  CATEGORIES,
-  CATEGORY_LABELS,
-  TASK_GROUPS,
-  type TaskFilters,
-} from '@sidetowel/shared';
+import { CATEGORIES, CATEGORY_LABELS, TASK_GROUPS, type TaskFilters } from '@sidetowel/shared';
+import { memo } from 'react';
 import { Chip, ChipRow } from '../../components/Chip';
 import { FilterChip } from '../../components/FilterChip';
 import { UserIcon } from '../../components/icons';
+import { useLocationMembers } from '../../hooks/useLocationMembers';
 import { useLocations } from '../../hooks/useLocations';
 import { useUser } from '../../hooks/useUser';
-import { useListMembersQuery } from '../../store/endpoints/members';
 import { TASK_GROUP_STYLES } from './TaskList';
 
 export type ChosenFilters = Pick<TaskFilters, 'category' | 'assigneeId' | 'group'>;
@@ -24,7 +19,7 @@ export function hasAnyFilter(filters: ChosenFilters): boolean {
   return Object.values(filters).some(Boolean);
 }
 
-export function TaskFilterChips({
+export const TaskFilterChips = memo(function TaskFilterChips({
   filters,
   onChange,
 }: {
@@ -33,13 +28,8 @@ export function TaskFilterChips({
 }) {
   const user = useUser();
   const { selectedLocation } = useLocations();
-  const { data: members = [] } = useListMembersQuery();
-  const coworkerOptions = members
-    .filter(
-      member =>
-        member.id !== user.id &&
-        (!selectedLocation || canAccessLocation(member, selectedLocation.id)),
-    )
+  const coworkerOptions = useLocationMembers(selectedLocation?.id)
+    .filter(member => member.id !== user.id)
     .map(member => ({ value: member.id, label: member.name }));
 
   return (
@@ -78,4 +68,4 @@ export function TaskFilterChips({
       ))}
     </ChipRow>
   );
-}
+});

@@ -1,10 +1,12 @@
 import type { TaskGroup } from '@sidetowel/shared';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { formatCount } from '../../components/format-count';
 import { GroupedList } from '../../components/lists/GroupedList';
 import type { PagedQueryResult } from '../../components/lists/useNextPage';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { useLocations } from '../../hooks/useLocations';
 import type { GroupedTasks } from '../../hooks/useTaskGroups';
+import type { WithQueuedRun } from '../../services/sync/apply-queue';
 import type { Tone } from '../../theme/tones';
 
 export const TASK_GROUP_STYLES: Record<TaskGroup, { title: string; tone: Tone }> = {
@@ -31,22 +33,20 @@ export function TaskList({ groups, now, showsLocations, ...listProps }: TaskList
     () =>
       groups.map(({ group, tasks, count }) => {
         const { title, tone } = TASK_GROUP_STYLES[group];
-        return { title, badge: { label: count.toLocaleString('en-US'), tone }, items: tasks };
+        return { title, badge: { label: formatCount(count), tone }, items: tasks };
       }),
     [groups],
   );
-
-  return (
-    <GroupedList
-      {...listProps}
-      sections={sections}
-      renderItem={task => (
-        <TaskRow
-          task={task}
-          now={now}
-          locationName={showsLocations ? locationsById.get(task.locationId)?.name : undefined}
-        />
-      )}
-    />
+  const renderTask = useCallback(
+    (task: WithQueuedRun) => (
+      <TaskRow
+        task={task}
+        now={now}
+        locationName={showsLocations ? locationsById.get(task.locationId)?.name : undefined}
+      />
+    ),
+    [now, showsLocations, locationsById],
   );
+
+  return <GroupedList {...listProps} sections={sections} renderItem={renderTask} />;
 }

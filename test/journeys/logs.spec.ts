@@ -59,7 +59,7 @@ test('a temperature opens its 30-day chart', async ({ app, server }) => {
 
   await expect(app.getByRole('img', 'Chart of 30 days')).toContainText('41°');
   await expect(app.getText('1 out of range')).toBeVisible();
-  await expect(app.getRow('Sam Staff')).toHaveText([/Mar 2.*45 °F/, /Mar 1.*37 °F/]);
+  await expect(app.getRow('Sam Staff')).toHaveText([/Mar 2.*45\s°F/, /Mar 1.*37\s°F/]);
 });
 
 test('the template and date filters narrow the list', async ({ app, server }) => {
