@@ -5,6 +5,7 @@ import { DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
 /** Also bounds the wait for a pooled connection, so it matches the app's request timeout. */
 const CONNECT_TIMEOUT_MS = 15_000;
 
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const UUID_ARRAY_OID = 2951;
 
 class SnakeCaseNamingStrategy extends DefaultNamingStrategy {
@@ -39,7 +40,13 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
     namingStrategy: new SnakeCaseNamingStrategy(),
     entities: [path.join(__dirname, '../*/entities/*.entity.{js,ts}')],
     migrations: [path.join(__dirname, '../migrations/*.{js,ts}')],
-    // JIT compilation takes longer than any query here takes to run.
-    extra: { types: createTypeParsers(), options: '-c jit=off' },
+    extra: {
+      types: createTypeParsers(),
+      // JIT compilation takes longer than any query here takes to run.
+      options: '-c jit=off',
+      // Detects a connection that died silently, which would otherwise block a job indefinitely.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    },
   };
 }

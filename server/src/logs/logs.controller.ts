@@ -47,7 +47,7 @@ export class LogsController {
     @Res() response: Response,
   ): Promise<void> {
     const chunks = await this.logExport.createCsvChunks(actor, filters);
-    response.attachment('sidetowel-logs.csv').set('Cache-Control', 'no-store');
+    response.attachment('sidetowel-logs.csv');
     // Not StreamableFile, which ends the response normally after an error. `pipeline` destroys the
     // connection, so a client cannot mistake a partial file for a whole one.
     await pipeline(chunks, response).catch(ignoreClientDisconnect);

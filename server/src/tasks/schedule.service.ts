@@ -11,7 +11,11 @@ import { createTaskQuery, CURRENT_TASK_CONDITION } from './task-conditions.sql';
 
 // Hashes the columns that can change, so that phones can poll without downloading the schedule.
 const REVISION_COLUMN = `md5(COALESCE(string_agg(
-  concat(task.id, task.template_version, task.due_at, task.assignee_id, task.run_id), ''
+  concat(
+    task.id, task.template_version, task.due_at, task.assignee_id, task.run_id,
+    (SELECT name FROM users WHERE id = COALESCE(task.completed_by, task.assignee_id)),
+    (SELECT name FROM equipment WHERE id = task.equipment_id)
+  ), ''
   ORDER BY task.id
 ), '')) AS revision`;
 

@@ -1,6 +1,5 @@
 import { ConflictException, Injectable } from '@nestjs/common';
 import {
-  canAccessLocation,
   TASK_GROUPS,
   type AssignTaskInput,
   type Page,
@@ -10,14 +9,15 @@ import {
   type TaskGroupCounts,
   type TaskListQuery,
 } from '@sidetowel/shared';
-import { EntityManager, IsNull, type SelectQueryBuilder } from 'typeorm';
+import { EntityManager, type SelectQueryBuilder } from 'typeorm';
 import { Clock } from '../common/clock';
-import { InvalidFieldsException, RecordNotFoundException } from '../common/exceptions';
+import { RecordNotFoundException } from '../common/exceptions';
 import { fetchPage } from '../common/pagination';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TemplateVersionEntity } from '../templates/entities/template-version.entity';
-import { findMember } from '../users/find-member';
+import { assertMemberAtLocation } from '../users/find-member';
+import { lockTeam } from '../users/team-lock';
 import { TaskEntity } from './entities/task.entity';
 import { loadTasks } from './load-tasks.sql';
 import {
@@ -85,17 +85,14 @@ export class TasksService {
   }
 
   async assignTask(actor: Actor, id: string, { assigneeId }: AssignTaskInput): Promise<TaskDetail> {
-    const task = await this.scope.getRecord(actor, TaskEntity, id);
-    const assignee = await findMember(this.database, actor.orgId, assigneeId);
-    if (assigneeId !== null && !(assignee && canAccessLocation(assignee, task.locationId))) {
-      throw new InvalidFieldsException({ assigneeId: 'Choose someone who works at this location' });
-    }
-    const { affected } = await this.database.update(
-      TaskEntity,
-      { id, completedAt: IsNull() },
-      { assigneeId, assignedManually: true },
-    );
-    if (affected === 0) throw new ConflictException('This task is already done');
+    await this.database.transaction(async transaction => {
+      // Without the lock, the task could be assigned to a member who is being removed.
+      await lockTeam(transaction, actor.orgId);
+      const task = await this.scope.getRecord(actor, TaskEntity, id, transaction);
+      if (task.completedAt) throw new ConflictException('This task is already done');
+      if (assigneeId) await assertMemberAtLocation(transaction, task, assigneeId, 'assigneeId');
+      await transaction.update(TaskEntity, id, { assigneeId, assignedManually: true });
+    });
     return this.getTask(actor, id);
   }
 

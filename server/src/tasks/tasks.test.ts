@@ -79,3 +79,10 @@ test('the schedule revision changes when a task is completed', async () => {
   await submitRun(manager, task);
   expect(await getRevision()).not.toBe(revisionBefore);
 });
+
+test('the schedule revision changes when a name that it shows does', async () => {
+  await submitRun(manager, task);
+  const revisionBefore = await getRevision();
+  await manager.patch('/me', { name: 'Maria Mendez' });
+  expect(await getRevision()).not.toBe(revisionBefore);
+});
