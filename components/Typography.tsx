@@ -28,9 +28,12 @@ const COLOR_CLASSES: Partial<Record<ColorName, string>> = {
   danger: 'text-danger',
 };
 
-/** Keeps "2:00 PM" and "38 °F" from breaking across lines. */
+/** Such as "2:00 PM CT", "38 °F" and "5 items". */
+const QUANTITY_PATTERN = /\d ([AP]M( [A-Z]T)?|°[CF]|items|locations)\b/g;
+
+/** Keeps a line from breaking between a number and its unit. */
 function joinNumbersToUnits(text: string): string {
-  return text.replace(/(\d) (AM|PM|°[CF])\b/g, '$1\u00A0$2');
+  return text.replace(QUANTITY_PATTERN, quantity => quantity.replaceAll(' ', '\u00A0'));
 }
 
 interface TypographyProps extends TextProps {

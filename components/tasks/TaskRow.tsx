@@ -1,5 +1,4 @@
 import {
-  formatDateTime,
   formatDuration,
   formatTemperature,
   getLocalDate,
@@ -23,7 +22,7 @@ import { CATEGORY_ICONS } from '../domain-icons';
 import { CheckIcon, TriangleAlertIcon } from '../icons';
 import { joinDetails, ListRow } from '../lists/ListRow';
 import { SyncBadge } from './SyncBadge';
-import { getAssigneeLabel, getTaskTitle } from './task-text';
+import { getTaskTitle, listTaskDetails } from './task-text';
 
 const STATUS_TONES: Record<TaskStatus, Tone> = {
   pending: 'brand',
@@ -77,7 +76,7 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
   const navigation = useAppNavigation();
   const user = useUser();
   const { syncEngine } = useSessionServices();
-  const { queuedRun, completedAt, timeZone } = task;
+  const { queuedRun, completedAt } = task;
   const { width, fontScale } = useWindowDimensions();
   const hasFailed = queuedRun?.syncState === 'failed';
   const syncBadge = queuedRun && queuedRun.syncState !== 'synced' && (
@@ -87,13 +86,6 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
   const hasWideBadge = task.skipped || (task.outOfRange && task.reading === null);
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
   const inlineBadge = (syncBadge || hasWideBadge || isNarrow) && badge;
-  const details = completedAt
-    ? [task.completedByName, formatDateTime(completedAt, timeZone, now)]
-    : [
-        `Due ${formatDateTime(task.dueAt, timeZone, now)}`,
-        getAssigneeLabel(task, user.id),
-        task.itemCount > 1 && `${task.itemCount} items`,
-      ];
 
   return (
     <ListRow
@@ -101,7 +93,7 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
       titleLineCount={2}
       subtitle={joinDetails(
         locationName,
-        ...details,
+        ...listTaskDetails(task, user.id, now),
         queuedRun?.syncState === 'synced' && 'Synced',
       )}
       icon={completedAt ? CheckIcon : CATEGORY_ICONS[task.category]}

@@ -1,4 +1,12 @@
-import type { Role, Task } from '@sidetowel/shared';
+import {
+  formatDateTime,
+  formatTime,
+  getLocalDate,
+  getTaskStatus,
+  isTaskOpen,
+  type Role,
+  type Task,
+} from '@sidetowel/shared';
 
 export const ANY_ROLE_LABELS: Record<Role, string> = {
   owner: 'Any owner',
@@ -13,10 +21,31 @@ export function getTaskTitle({
   return equipmentName ? `${title} – ${equipmentName}` : title;
 }
 
-export function getAssigneeLabel(
+/** Null for a task that anyone is expected to do. */
+function getAssigneeLabel(
   { assigneeId, assigneeName, assigneeRole }: Task,
   userId: string,
-): string {
+): string | null {
   if (assigneeId === userId) return 'You';
-  return assigneeName ?? (assigneeRole ? ANY_ROLE_LABELS[assigneeRole] : 'Anyone');
+  return assigneeName ?? (assigneeRole && ANY_ROLE_LABELS[assigneeRole]);
+}
+
+/** When a task opens, if that is later today, or the item count of one that can be run now. */
+function describeAvailability(task: Task, now: number): string | false {
+  const { opensAt, timeZone, itemCount } = task;
+  if (isTaskOpen(task, now))
+    return itemCount > 1 && getTaskStatus(task, now) !== 'missed' && `${itemCount} items`;
+  const opensToday = getLocalDate(opensAt, timeZone) === getLocalDate(now, timeZone);
+  return opensToday && `Opens ${formatTime(opensAt, timeZone)}`;
+}
+
+/** The parts of a task row's subtitle. */
+export function listTaskDetails(task: Task, userId: string, now: number) {
+  const { completedAt, completedByName, dueAt, timeZone } = task;
+  if (completedAt) return [completedByName, formatDateTime(completedAt, timeZone, now)];
+  return [
+    `Due ${formatDateTime(dueAt, timeZone, now)}`,
+    getAssigneeLabel(task, userId),
+    describeAvailability(task, now),
+  ];
 }

@@ -2,12 +2,11 @@ import { getWindowRange, matchesSearch } from '@sidetowel/shared';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SearchField } from '../../components/forms/TextField';
-import { SearchIcon } from '../../components/icons';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { GroupedList } from '../../components/lists/GroupedList';
 import { joinDetails } from '../../components/lists/ListRow';
+import { NoMatchMessage } from '../../components/lists/NoMatchMessage';
 import { QueryFallback } from '../../components/QueryFallback';
-import { StatusMessage } from '../../components/StatusMessage';
 import { useRouteParams } from '../../hooks/useNavigation';
 import { formatDayRange } from './compliance-text';
 import { GridHeader } from './GridHeader';
@@ -51,13 +50,7 @@ export function LocationGridScreen() {
                 today={report.today}
               />
             )}
-            emptyMessage={
-              <StatusMessage
-                icon={SearchIcon}
-                title="No location matches"
-                message="Try another name."
-              />
-            }
+            emptyMessage={<NoMatchMessage onClearFilters={() => setSearchText('')} />}
           />
         </>
       ) : (

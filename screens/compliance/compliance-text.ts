@@ -45,22 +45,21 @@ export function formatDoneRatio(counts: ComplianceCounts): string {
   return `${formatCount(getDoneCount(counts))} of ${formatCount(getDueCount(counts))} done`;
 }
 
-/** "3 overdue · 4 missed". Empty when each of the counts in `names` is 0. */
-export function formatNonzeroCounts(
+/** A label such as "3 overdue" for each count in `names` that is not 0. */
+export function listNonzeroCounts(
   counts: ComplianceCounts,
   names: (keyof ComplianceCounts)[],
-): string {
-  const nonzeroNames = names.filter(name => counts[name] > 0);
-  return joinDetails(
-    ...nonzeroNames.map(
+): string[] {
+  return names
+    .filter(name => counts[name] > 0)
+    .map(
       name => `${formatCount(counts[name])}${NO_BREAK_SPACE}${COUNT_LABELS[name].toLowerCase()}`,
-    ),
-  );
+    );
 }
 
 export function formatLocationStatus(counts: ComplianceCounts): string {
   if (getDueCount(counts) === 0) return formatDoneRatio(counts);
-  return formatNonzeroCounts(counts, ['overdue', 'missed']) || 'On track';
+  return joinDetails(...listNonzeroCounts(counts, ['overdue', 'missed'])) || 'On track';
 }
 
 /** "Jan 1 to Jan 7", or "Thu Jan 7" for a single day. */

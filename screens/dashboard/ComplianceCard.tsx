@@ -16,7 +16,7 @@ import { ChevronRightIcon } from '../../components/icons';
 import { Typography } from '../../components/Typography';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useUser } from '../../hooks/useUser';
-import { formatDoneRatio, formatNonzeroCounts, formatPercent } from '../compliance/compliance-text';
+import { formatDoneRatio, formatPercent, listNonzeroCounts } from '../compliance/compliance-text';
 import { useDrillDown } from '../compliance/useDrillDown';
 import type { DashboardCardProps } from './dashboard-card';
 
@@ -43,6 +43,21 @@ function DailyBars({ dailyCounts, today }: Pick<Dashboard, 'dailyCounts' | 'toda
           </View>
         );
       })}
+    </View>
+  );
+}
+
+/** The minimum width lines the labels up in columns when they wrap. */
+function DoneBreakdown({ counts }: Pick<Dashboard, 'counts'>) {
+  const flagLabels = listNonzeroCounts(counts, ['late', ...COMPLIANCE_FLAGS]);
+  const labels = flagLabels.length > 0 ? flagLabels : [`${formatCount(counts.onTime)} on time`];
+  return (
+    <View className="flex-1 flex-row flex-wrap gap-x-2.5">
+      {labels.map(label => (
+        <Typography key={label} variant="caption" color="surface" className="min-w-20">
+          {label}
+        </Typography>
+      ))}
     </View>
   );
 }
@@ -79,12 +94,9 @@ export function ComplianceCard({ dashboard, locationId }: DashboardCardProps) {
       <Pressable
         role="button"
         onPress={canOpenReport ? openReport : openWindowTasks}
-        className="min-h-target flex-row items-center gap-1 py-1.5 active:opacity-70"
+        className="min-h-target flex-row items-center gap-1 py-2.5 active:opacity-70"
       >
-        <Typography variant="caption" color="surface" className="flex-1 pr-2">
-          {formatNonzeroCounts(counts, ['late', ...COMPLIANCE_FLAGS]) ||
-            `${formatCount(counts.onTime)} on time`}
-        </Typography>
+        <DoneBreakdown counts={counts} />
         <Typography variant="label" color="surface">
           Details
         </Typography>

@@ -14,9 +14,8 @@ import { ReorderList } from '../../components/reorder/ReorderList';
 import type { ReorderControls } from '../../components/reorder/ReorderRow';
 import { Typography } from '../../components/Typography';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useLocations } from '../../hooks/useLocations';
-import { useAppNavigation } from '../../hooks/useNavigation';
+import { useSavedHandler } from '../../hooks/useSavedHandler';
 import { useUser } from '../../hooks/useUser';
 import { useSaveProfileMutation } from '../../store/endpoints/profile';
 import { CARD_TITLES } from './dashboard-card';
@@ -49,10 +48,8 @@ function LayoutRow({ id, hidden, onToggle, moveButtons, dragHandle }: LayoutRowP
 }
 
 export function DashboardLayoutScreen() {
-  const navigation = useAppNavigation();
   const user = useUser();
   const hasSeveralLocations = useLocations().locations.length > 1;
-  const { showToast } = useFeedback();
   const [saveProfile] = useSaveProfileMutation();
 
   function listAvailableCards(savedLayout: DashboardLayout | null): DashboardLayout {
@@ -64,10 +61,7 @@ export function DashboardLayoutScreen() {
     initialValues: { dashboardLayout: listAvailableCards(user.dashboardLayout) },
     schema: updateProfileSchema,
     save: input => saveProfile(input).unwrap(),
-    onSaved() {
-      showToast('Dashboard saved');
-      navigation.goBack();
-    },
+    onSaved: useSavedHandler('Dashboard saved'),
   });
   const layout = form.values.dashboardLayout;
   const setLayout = (dashboardLayout: DashboardLayout) => form.setValues({ dashboardLayout });

@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { getUsableData } from '../../components/QueryFallback';
 import { useClassifiedTasks } from '../../hooks/useClassifiedTasks';
 import { usePolling } from '../../hooks/usePolling';
-import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { useRunsMissingFromQuery } from '../../hooks/useRunsMissingFromQuery';
 import { useUser } from '../../hooks/useUser';
 import { applyQueue } from '../../services/sync/apply-queue';
@@ -40,7 +40,7 @@ export function useDashboard(locationId: string | undefined, now: number) {
   const scheduleQuery = useGetScheduleQuery(locationId ?? skipToken);
   const scheduleCounters = useScheduleCounters(scheduleQuery.currentData, now);
   const missingRuns = useRunsMissingFromQuery(query);
-  useRefetchOnReturn(query);
+  useRefocusEffect(query.refetch);
 
   const serverDashboard = getUsableData(query);
   const fetchedAtMs = query.fulfilledTimeStamp ?? now;

@@ -5,6 +5,7 @@ import {
   type Instant,
   type Reminder,
 } from '@sidetowel/shared';
+import { groupByTitle } from '../../components/lists/group-by-title';
 
 function getDayTitle({ createdAt, timeZone }: Reminder, now: Instant): string {
   const date = getLocalDate(createdAt, timeZone);
@@ -15,12 +16,5 @@ function getDayTitle({ createdAt, timeZone }: Reminder, now: Instant): string {
 
 /** Groups reminders, which are newest first, by the day at each one's own location. */
 export function groupByDay(reminders: Reminder[], now: Instant) {
-  const remindersByTitle = new Map<string, Reminder[]>();
-  for (const reminder of reminders) {
-    const title = getDayTitle(reminder, now);
-    const items = remindersByTitle.get(title) ?? [];
-    items.push(reminder);
-    remindersByTitle.set(title, items);
-  }
-  return [...remindersByTitle].map(([title, items]) => ({ title, items }));
+  return groupByTitle(reminders, reminder => getDayTitle(reminder, now));
 }

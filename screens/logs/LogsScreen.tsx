@@ -1,14 +1,15 @@
 import { getReferenceDate, type LogFilters } from '@sidetowel/shared';
 import { useMemo, useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
-import { ListFilterIcon, ScrollTextIcon, ShareIcon } from '../../components/icons';
+import { ScrollTextIcon, ShareIcon } from '../../components/icons';
 import { TabScreen, TabTitle } from '../../components/layout/TabScreen';
 import { GroupedList } from '../../components/lists/GroupedList';
+import { NoMatchMessage } from '../../components/lists/NoMatchMessage';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useLocations } from '../../hooks/useLocations';
 import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
-import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { useRunsMissingFromQuery } from '../../hooks/useRunsMissingFromQuery';
 import { useListLogsInfiniteQuery } from '../../store/endpoints/logs';
 import { ExportNotice } from './ExportNotice';
@@ -17,28 +18,6 @@ import { LogFilterControls } from './LogFilterControls';
 import { LogRow } from './LogRow';
 import { QueuedRunsSection } from './QueuedRunsSection';
 import { useLogExport } from './useLogExport';
-
-function NoLogsMessage({
-  hasFilters,
-  onClearFilters,
-}: {
-  hasFilters: boolean;
-  onClearFilters(): void;
-}) {
-  return hasFilters ? (
-    <StatusMessage
-      icon={ListFilterIcon}
-      title="No runs match"
-      action={{ label: 'Clear filters', variant: 'secondary', onPress: onClearFilters }}
-    />
-  ) : (
-    <StatusMessage
-      icon={ScrollTextIcon}
-      title="Nothing on record yet"
-      message="Once a finished task is sent, it is kept here with who did it and when."
-    />
-  );
-}
 
 export function LogsScreen() {
   const now = useNow();
@@ -50,7 +29,7 @@ export function LogsScreen() {
     locationId: chosenFilters.locationId ?? selectedLocation?.id,
   };
   const query = useListLogsInfiniteQuery(filters, usePolling());
-  useRefetchOnReturn(query);
+  useRefocusEffect(query.refetch);
   const { exportState, exportLogs } = useLogExport(filters, today);
 
   const pages = query.currentData?.pages;
@@ -95,10 +74,15 @@ export function LogsScreen() {
           </>
         }
         emptyMessage={
-          <NoLogsMessage
-            hasFilters={Object.values(chosenFilters).some(Boolean)}
-            onClearFilters={() => setChosenFilters({})}
-          />
+          Object.values(chosenFilters).some(Boolean) ? (
+            <NoMatchMessage onClearFilters={() => setChosenFilters({})} />
+          ) : (
+            <StatusMessage
+              icon={ScrollTextIcon}
+              title="Nothing on record yet"
+              message="Once a finished task is sent, it is kept here with who did it and when."
+            />
+          )
         }
       />
     </TabScreen>

@@ -1,4 +1,5 @@
 import { formatDateTime } from '@sidetowel/shared';
+import { View } from 'react-native';
 import { CATEGORY_ICONS } from '../../components/domain-icons';
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
@@ -23,9 +24,12 @@ export function QueuedRunsSection({ queuedRuns, now }: { queuedRuns: QueuedRun[]
             titleLineCount={2}
             subtitle={joinDetails('You', formatDateTime(run.submittedAt, task.timeZone, now))}
             icon={CATEGORY_ICONS[task.category]}
-            trailing={<SyncBadge syncState={syncState} />}
             onPress={() => navigation.navigate('RunRecord', { runId: run.id })}
-          />
+          >
+            <View className="flex-row pt-1.5">
+              <SyncBadge syncState={syncState} />
+            </View>
+          </ListRow>
         ))}
       </RowGroup>
     </>

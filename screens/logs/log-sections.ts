@@ -5,6 +5,7 @@ import {
   type CalendarDate,
   type LogEntry,
 } from '@sidetowel/shared';
+import { groupByTitle } from '../../components/lists/group-by-title';
 
 function formatSectionTitle(date: CalendarDate, today: CalendarDate): string {
   // A location in a later zone can already be on the next date, which is not "tomorrow" there.
@@ -15,14 +16,8 @@ function formatSectionTitle(date: CalendarDate, today: CalendarDate): string {
 
 /** One section per local date of submission, in the order of `entries`. */
 export function groupEntriesByDate(entries: LogEntry[], today: CalendarDate) {
-  const entriesByDate = new Map<CalendarDate, LogEntry[]>();
-  for (const entry of entries) {
-    const date = getLocalDate(entry.submittedAt, entry.timeZone);
-    const dateEntries = entriesByDate.get(date) ?? [];
-    dateEntries.push(entry);
-    entriesByDate.set(date, dateEntries);
-  }
-  return [...entriesByDate].map(([date, items]) => ({
+  const sections = groupByTitle(entries, entry => getLocalDate(entry.submittedAt, entry.timeZone));
+  return sections.map(({ title: date, items }) => ({
     title: formatSectionTitle(date, today),
     items,
   }));

@@ -2,9 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { canManage, formatDateTime, type Task } from '@sidetowel/shared';
 import { ActionButton } from '../../components/ActionButton';
 import { RotateCcwIcon, UserIcon } from '../../components/icons';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { ScreenFooter } from '../../components/layout/ScreenFrame';
 import { ScrollContent } from '../../components/layout/scrolling';
-import { StackScreen } from '../../components/layout/StackScreen';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { getUsableData, QueryFallback } from '../../components/QueryFallback';
@@ -36,12 +36,7 @@ export function RunRecordView({ runId, task }: { runId: string; task?: Task }) {
   );
   const record = getUsableData(query);
   const heading = record ?? queuedRun?.task ?? task;
-  if (!heading)
-    return (
-      <StackScreen title="Run">
-        <QueryFallback query={query} />
-      </StackScreen>
-    );
+  if (!heading) return <FallbackScreen title="Run" query={query} />;
 
   const authorName = queuedRun ? user.name : task?.completedByName;
   const submittedAt = queuedRun?.run.submittedAt ?? task?.completedAt;

@@ -5,7 +5,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { SyncBadge } from '../../components/tasks/SyncBadge';
 import { Typography } from '../../components/Typography';
-import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useIsOnline } from '../../hooks/useQueuedRuns';
 import { useSessionServices } from '../../hooks/useServices';
@@ -36,22 +36,20 @@ export function SyncStatusCard({ queuedRun, onDiscarded, children }: SyncStatusC
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { syncEngine } = useSessionServices();
-  const { askConfirmation } = useFeedback();
   const { run, receipt, syncState } = queuedRun;
   const canFix = syncState === 'refused' && !receipt;
 
-  const [discardRun] = useAsyncAction(async () => {
-    const isConfirmed = await askConfirmation({
-      title: receipt ? 'Discard the unsent files?' : 'Discard this run?',
-      message: receipt
-        ? 'The answers stay on record without them.'
-        : 'It exists only on this phone, so its answers will be lost.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await syncEngine.discardRun(run.id);
-    onDiscarded?.();
+  const [discardRun] = useConfirmedAction({
+    title: receipt ? 'Discard the unsent files?' : 'Discard this run?',
+    message: receipt
+      ? 'The answers stay on record without them.'
+      : 'It exists only on this phone, so its answers will be lost.',
+    confirmLabel: 'Discard',
+    successMessage: receipt ? 'Files discarded' : 'Run discarded',
+    async action() {
+      await syncEngine.discardRun(run.id);
+      onDiscarded?.();
+    },
   });
 
   return (

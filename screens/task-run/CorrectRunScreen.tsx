@@ -1,31 +1,25 @@
-import { useState } from 'react';
-import { StackScreen } from '../../components/layout/StackScreen';
-import { QueryFallback } from '../../components/QueryFallback';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { useRouteParams } from '../../hooks/useNavigation';
-import { useServices, useSessionServices } from '../../hooks/useServices';
+import { useSessionServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useUser } from '../../hooks/useUser';
 import { convertDraftUnit, createDraft, toDraftAnswers } from '../../services/drafts/run-draft';
 import { useGetRunRecordQuery } from '../../store/endpoints/tasks';
 import { RunForm } from './RunForm';
+import { useNewRunId } from './useNewRunId';
 
 /** Reopens a done task from its recorded answers. Readings and photos are never prefilled. */
 export function CorrectRunScreen() {
   const { runId: correctsRunId, taskId } = useRouteParams<'CorrectRun'>();
   const { tempUnit } = useUser();
-  const { device } = useServices();
   const { drafts } = useSessionServices();
   const { task, query: taskQuery } = useTask(taskId);
   const recordQuery = useGetRunRecordQuery(correctsRunId);
-  const [runId] = useState(() => device.createUuid());
+  const runId = useNewRunId();
   const record = recordQuery.currentData;
 
   if (!task || !record)
-    return (
-      <StackScreen title="Correct a run">
-        <QueryFallback query={task ? recordQuery : taskQuery} />
-      </StackScreen>
-    );
+    return <FallbackScreen title="Correct a run" query={task ? recordQuery : taskQuery} />;
 
   const { templateVersion, items, answers } = record;
   const recordedTask = { ...task, queuedRun: undefined, templateVersion, items };
@@ -39,6 +33,10 @@ export function CorrectRunScreen() {
     correctsRunId,
   };
   return (
-    <RunForm initialDraft={convertDraftUnit(draft, tempUnit)} previousReadings={previousReadings} />
+    <RunForm
+      key={runId}
+      initialDraft={convertDraftUnit(draft, tempUnit)}
+      previousReadings={previousReadings}
+    />
   );
 }

@@ -4,8 +4,7 @@ import { Badge } from '../../components/Badge';
 import { TextField } from '../../components/forms/TextField';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useAppNavigation } from '../../hooks/useNavigation';
+import { useSavedHandler } from '../../hooks/useSavedHandler';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { ExtraFiles } from './ExtraFiles';
 import { findReasonError, isComplete } from './run-progress';
@@ -41,15 +40,7 @@ function RunIntroduction({ flow, warning }: { flow: RunFlow } & Pick<RunFormProp
 
 /** Memoized, so that a refetch of the task or a change to the queue does not render the items. */
 const RunFormBody = memo(function RunFormBody({ warning, ...formOptions }: RunFormProps) {
-  const navigation = useAppNavigation();
-  const { showToast } = useFeedback();
-  const flow = useRunFlow({
-    ...formOptions,
-    onSubmitted() {
-      showToast('Recorded');
-      navigation.goBack();
-    },
-  });
+  const flow = useRunFlow({ ...formOptions, onSubmitted: useSavedHandler<void>('Recorded') });
   const { draft, states } = flow;
   const completeCount = states.filter(isComplete).length;
   const canDiscard = !formOptions.originalSubmittedAt && states.some(state => state.isAnswered);

@@ -125,6 +125,12 @@ describe('with a reading entered', () => {
     expect(screen.getByText(/Maria Manager has just done this/)).toBeOnTheScreen();
   });
 
+  test('the form stays open when the server no longer finds the task', async () => {
+    app.api.tables.tasks = [];
+    await app.advanceTime(10_000);
+    expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+  });
+
   test('a saved draft does not reopen a task that a coworker has since done', async () => {
     await app.press('Back');
     await completeAsCoworker(task);

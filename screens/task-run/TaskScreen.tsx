@@ -1,10 +1,10 @@
 import { canManage, getTaskStatus, isTaskOpen, type TaskDetail } from '@sidetowel/shared';
-import { useState } from 'react';
-import { StackScreen } from '../../components/layout/StackScreen';
-import { QueryFallback } from '../../components/QueryFallback';
+import { useCallback, useState } from 'react';
+import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { useRouteParams } from '../../hooks/useNavigation';
 import { useNow } from '../../hooks/useNow';
-import { useServices, useSessionServices } from '../../hooks/useServices';
+import { useRefocusEffect } from '../../hooks/useRefocusEffect';
+import { useSessionServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useUser } from '../../hooks/useUser';
 import { convertDraftUnit, createDraft, type RunDraft } from '../../services/drafts/run-draft';
@@ -15,6 +15,7 @@ import { ReassignButton } from './ReassignButton';
 import { RunForm } from './RunForm';
 import { TaskFrame } from './TaskFrame';
 import { TaskPreview } from './TaskPreview';
+import { useNewRunId } from './useNewRunId';
 
 function getWarning(task: TaskDetail, now: number): string | null {
   if (task.completedAt)
@@ -39,20 +40,15 @@ export function TaskScreen() {
 function TaskContent({ taskId }: { taskId: string }) {
   const now = useNow();
   const user = useUser();
-  const { device } = useServices();
   const { drafts } = useSessionServices();
   const { task: loadedTask, query } = useTask(taskId);
-  const [runId] = useState(() => device.createUuid());
-  // Set at the first edit. From then on, the form stays open whatever happens to the task.
+  const runId = useNewRunId();
+  // Set at the first edit. The form then stays open, whatever happens to the task on the server.
   const [pinnedDraft, setPinnedDraft] = useState<RunDraft>();
+  useRefocusEffect(useCallback(() => setPinnedDraft(undefined), []));
   const taskWithQueue: WithQueuedRun<TaskDetail> | undefined = loadedTask ?? pinnedDraft?.task;
 
-  if (!taskWithQueue)
-    return (
-      <StackScreen title="Task">
-        <QueryFallback query={query} />
-      </StackScreen>
-    );
+  if (!taskWithQueue) return <FallbackScreen title="Task" query={query} />;
 
   const { queuedRun, ...task } = taskWithQueue;
   const recordedRunId = findRecordedRunId(task, queuedRun);
@@ -75,7 +71,7 @@ function TaskContent({ taskId }: { taskId: string }) {
     );
   return (
     <RunForm
-      key={draft.task.templateVersion}
+      key={`${runId} ${draft.task.templateVersion}`}
       initialDraft={draft}
       warning={recordedRunId === draft.runId ? null : getWarning(task, now)}
       headerAction={headerAction}

@@ -75,3 +75,9 @@ test('polls that find no change write nothing to storage', async () => {
   expect(app.api.listRequests('GET', '/me').length).toBeGreaterThan(1);
   expect(setItem).not.toHaveBeenCalled();
 });
+
+test('a row says when its task opens later today', async () => {
+  app.api.tables.tasks = [buildTask({ opensAt: '2027-03-01T14:30:00Z' })];
+  await app.openTaskList();
+  expect(screen.getByText(/Opens 9:30 AM/)).toBeOnTheScreen();
+});

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
-import { ListFilterIcon } from '../../components/icons';
 import { TabScreen, TabTitle } from '../../components/layout/TabScreen';
-import { StatusMessage } from '../../components/StatusMessage';
+import { NoMatchMessage } from '../../components/lists/NoMatchMessage';
 import { NoTasksMessage } from '../../components/tasks/NoTasksMessage';
 import { useLocations } from '../../hooks/useLocations';
 import { useNow } from '../../hooks/useNow';
@@ -34,15 +33,7 @@ export function TasksScreen() {
         }
         emptyMessage={
           hasAnyFilter(chosenFilters) ? (
-            <StatusMessage
-              icon={ListFilterIcon}
-              title="No tasks match"
-              action={{
-                label: 'Clear filters',
-                variant: 'secondary',
-                onPress: () => setChosenFilters({}),
-              }}
-            />
+            <NoMatchMessage onClearFilters={() => setChosenFilters({})} />
           ) : (
             <NoTasksMessage />
           )

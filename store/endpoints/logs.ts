@@ -8,7 +8,7 @@ import type {
 import { API_PATHS } from '../../services/api-paths';
 import { api, CURSOR_PAGING } from '../api';
 
-const logsApi = api.injectEndpoints({
+export const logsApi = api.injectEndpoints({
   endpoints: build => ({
     listLogs: build.infiniteQuery<Page<LogEntry>, LogFilters, string | null>({
       infiniteQueryOptions: CURSOR_PAGING,

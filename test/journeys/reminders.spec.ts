@@ -31,6 +31,28 @@ async function advanceAndSendReminders(app, server, durationMs) {
   await app.page.clock.fastForward(durationMs);
 }
 
+/** Lets the task go overdue with the app in the background, and taps the system notification. */
+async function openOverdueNotification(app, server) {
+  const { page } = app;
+  // Headless Chromium has no notification tray, and its pages are never hidden.
+  await page.evaluate(() => {
+    window.Notification = class extends EventTarget {
+      static async requestPermission() {
+        return 'granted';
+      }
+      constructor(title) {
+        super();
+        window.shownNotification = Object.assign(this, { title });
+      }
+    };
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+  });
+
+  await advanceAndSendReminders(app, server, 3 * HOUR_MS);
+  await expect.poll(() => page.evaluate(() => window.shownNotification?.title)).toBe(OVERDUE_TITLE);
+  await page.evaluate(() => window.shownNotification.dispatchEvent(new Event('click')));
+}
+
 async function openPreferences(app, account, params) {
   await app.open(account, params);
   await app.openRow('Inbox');
@@ -52,29 +74,29 @@ test('acceptance check 5, overdue: the manager receives a push', async ({ app, s
 
 test('a push in the background shows a notification that opens its task', async ({
   app,
-  page,
   server,
 }) => {
   await openAndRegister(app, manager);
-  // Headless Chromium has no notification tray, and its pages are never hidden.
-  await page.evaluate(() => {
-    window.Notification = class extends EventTarget {
-      static async requestPermission() {
-        return 'granted';
-      }
-      constructor(title) {
-        super();
-        window.shownNotification = Object.assign(this, { title });
-      }
-    };
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-  });
 
-  await advanceAndSendReminders(app, server, 3 * HOUR_MS);
-  await expect.poll(() => page.evaluate(() => window.shownNotification?.title)).toBe(OVERDUE_TITLE);
-  await page.evaluate(() => window.shownNotification.dispatchEvent(new Event('click')));
+  await openOverdueNotification(app, server);
 
   await expect(app.getByRole('heading', 'Walk-in cooler temp')).toBeVisible();
+});
+
+test('a run submitted from a notification replaces the form that was open beneath it', async ({
+  app,
+  server,
+}) => {
+  await openAndRegister(app, staff);
+  await app.openRow('Walk-in cooler temp');
+  await app.pressKeys('38');
+
+  await openOverdueNotification(app, server);
+  await expect(app.getRow('38 °F')).toBeVisible();
+  await app.press('Submit');
+
+  await expect(app.getByRole('heading', 'Answers')).toBeVisible();
+  await expect(app.getButton('Submit')).toBeHidden();
 });
 
 test('without push, one banner announces two tasks and opens their list', async ({

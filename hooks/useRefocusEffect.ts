@@ -1,16 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-/** Refetches when a screen regains focus. A tab stays mounted, so it gets no refetch on mount. */
-export function useRefetchOnReturn({ refetch }: { refetch(): unknown }): void {
+/** Calls `effect`, which must be memoized, when a screen that stayed mounted regains focus. */
+export function useRefocusEffect(effect: () => unknown): void {
   const wasBlurredRef = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      if (wasBlurredRef.current) refetch();
+      if (wasBlurredRef.current) effect();
       return () => {
         wasBlurredRef.current = true;
       };
-    }, [refetch]),
+    }, [effect]),
   );
 }
