@@ -1,12 +1,15 @@
 import { setTimeout } from 'node:timers/promises';
 
+const BLOCK_TIMEOUT_MS = 20_000;
+
 const COUNT_BLOCKED_QUERIES_SQL = `
   SELECT count(*) FROM pg_stat_activity
   WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
 async function waitForBlockedQueries(database, expectedCount) {
+  const signal = AbortSignal.timeout(BLOCK_TIMEOUT_MS);
   while ((await database.query(COUNT_BLOCKED_QUERIES_SQL))[0].count < expectedCount) {
-    await setTimeout(10);
+    await setTimeout(10, undefined, { signal });
   }
 }
 

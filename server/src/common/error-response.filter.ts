@@ -24,7 +24,7 @@ function toClientError(error: unknown): (ErrorResponse & { status: number }) | u
     return { status: error.getStatus(), message: error.message, fields };
   }
   const sqlState = error instanceof QueryFailedError ? String(error.driverError.code) : '';
-  // Input that passes a schema can still be invalid for PostgreSQL, such as a lone surrogate.
+  // Input that passes a schema can still be invalid for PostgreSQL, such as a cursor's values.
   if (sqlState.startsWith(SQLSTATE_DATA_EXCEPTION_CLASS)) {
     const message = 'The request holds a value that cannot be read';
     return { status: HttpStatus.UNPROCESSABLE_ENTITY, message, fields: {} };

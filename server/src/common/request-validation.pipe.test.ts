@@ -8,6 +8,7 @@ import {
   createTemplate,
   submitRun,
 } from '../../../test/support/factories';
+import { submitOutOfRangeRun } from '../../../test/support/reminders';
 import { setUpTestServer } from '../../../test/support/test-server';
 
 const server = setUpTestServer();
@@ -88,4 +89,9 @@ describe('a million invalid entries get one field error', () => {
     const { body } = await owner.patch('/me', { dashboardLayout: entries });
     expect(Object.keys(body.fields).length).toBe(1);
   });
+});
+
+test('a note that was truncated inside an emoji loses only that emoji', async () => {
+  const run = await submitOutOfRangeRun(owner, await createTask(owner, location), 'Iced 🧊\ud83e');
+  expect(run.answers[0].correctiveNote).toBe('Iced 🧊');
 });

@@ -14,6 +14,7 @@ type DeadlineRow = Omit<NewEvent, 'leadDays'> & Deadline & { today: CalendarDate
 
 const LIST_TIME_ZONES_SQL = 'SELECT DISTINCT time_zone AS "timeZone" FROM locations';
 
+// The row locks keep a concurrent deletion from failing the foreign keys of the new events.
 const SCAN_DEADLINES_SQL = `
   WITH scan AS (
     INSERT INTO deadline_scans (location_id, scanned_date)
@@ -25,17 +26,23 @@ const SCAN_DEADLINES_SQL = `
     )
     ON CONFLICT (location_id) DO UPDATE SET scanned_date = excluded.scanned_date
     RETURNING location_id, scanned_date AS today
+  ), due_document AS (
+    SELECT * FROM documents JOIN scan USING (location_id)
+    WHERE expires_at <= today + GREATEST(remind_days_before, $3::integer)
+    FOR KEY SHARE OF documents
+  ), due_service AS (
+    SELECT * FROM services JOIN scan USING (location_id)
+    WHERE next_due_at <= today + $3::integer
+    FOR KEY SHARE OF services
   )
   SELECT gen_random_uuid() AS id, org_id AS "orgId", location_id AS "locationId", today,
-         'documentExpiry' AS kind, documents.id AS "subjectId", expires_at AS "dueDate",
+         'documentExpiry' AS kind, id AS "subjectId", expires_at AS "dueDate",
          holder_id AS "assigneeId", remind_days_before AS "remindDaysBefore", NULL AS "lastDoneAt"
-  FROM documents JOIN scan USING (location_id)
-  WHERE expires_at <= today + GREATEST(remind_days_before, $3::integer)
+  FROM due_document
   UNION ALL
   SELECT gen_random_uuid(), org_id, location_id, today,
-         'serviceDue', services.id, next_due_at, NULL, NULL, last_done_at
-  FROM services JOIN scan USING (location_id)
-  WHERE next_due_at <= today + $3::integer`;
+         'serviceDue', id, next_due_at, NULL, NULL, last_done_at
+  FROM due_service`;
 
 /**
  * Scans each location once per local day, on the first call from 09:00, and returns the current

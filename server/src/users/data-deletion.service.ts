@@ -8,6 +8,7 @@ import { DocumentErasureService } from '../documents/document-erasure.service';
 import { InviteEntity } from '../invites/entities/invite.entity';
 import { OutboxService } from '../messaging/outbox.service';
 import { ReminderEntity } from '../reminders/entities/reminder.entity';
+import { lockReminders } from '../reminders/reminder-lock';
 import type { Actor } from '../scope/actor';
 import { ThrottleCountersService } from '../throttling/throttle-counters.service';
 import { UserEntity } from './entities/user.entity';
@@ -72,6 +73,8 @@ export class DataDeletionService {
   private async eraseUser(transaction: EntityManager, user: UserEntity): Promise<void> {
     const { id, orgId } = user;
     await lockTeam(transaction, orgId);
+    // A running reminder job can have read the name without having committed its messages.
+    await lockReminders(transaction);
     await this.deleteInvitesAndMessages(transaction, user);
     await transaction.delete(ReminderEntity, { userId: id });
     await this.documentErasure.eraseMemberDocuments(transaction, id);

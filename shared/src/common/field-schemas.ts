@@ -16,11 +16,11 @@ export function getMaxLengthMessage(maxLength: number): string {
   return `Use ${maxLength.toLocaleString('en-US')} characters at most`;
 }
 
-/** Trimmed text. NUL is removed because PostgreSQL cannot store it. */
+/** Trimmed text. NUL and lone surrogates are removed because PostgreSQL cannot store them. */
 export function createTextSchema(maxLength: number, missingMessage = 'Enter some text') {
   return z
     .string(missingMessage)
-    .overwrite(text => text.replaceAll('\0', ''))
+    .overwrite(text => text.replace(/[\0\ud800-\udfff]/gu, ''))
     .trim()
     .max(maxLength, getMaxLengthMessage(maxLength));
 }
