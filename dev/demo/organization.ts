@@ -70,15 +70,13 @@ export async function seedOrganization(app: INestApplication): Promise<DemoOrgan
     role: Role,
     location: Location,
   ): Promise<DemoMember> {
-    const { id } = await app
-      .get(EntityManager)
-      .save(UserEntity, {
-        ...person,
-        role,
-        passwordHash,
-        orgId: user.orgId,
-        locationIds: [location.id],
-      });
+    const { id } = await app.get(EntityManager).save(UserEntity, {
+      ...person,
+      role,
+      passwordHash,
+      orgId: user.orgId,
+      locationIds: [location.id],
+    });
     return { id, client: createJsonClient(url, await app.get(SessionsService).createSession(id)) };
   }
 
