@@ -36,7 +36,7 @@ function describeAvailability(task: Task, now: number): string | false {
   if (isTaskOpen(task, now))
     return itemCount > 1 && getTaskStatus(task, now) !== 'missed' && `${itemCount} items`;
   const opensToday = getLocalDate(opensAt, timeZone) === getLocalDate(now, timeZone);
-  return opensToday && `Opens ${formatTime(opensAt, timeZone)}`;
+  return opensToday && `Opens\u00A0${formatTime(opensAt, timeZone)}`;
 }
 
 /** The parts of a task row's subtitle. */
