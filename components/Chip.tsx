@@ -38,7 +38,12 @@ export function Chip({
       )}
     >
       {icon && <Icon icon={icon} color={isSelected ? color : 'stripe'} size="inline" />}
-      <Typography variant="bodyStrong" color={color} numberOfLines={1} className="shrink">
+      <Typography
+        variant="bodyStrong"
+        color={color}
+        numberOfLines={opensMenu ? 1 : 2}
+        className="shrink"
+      >
         {label}
       </Typography>
       {opensMenu && <Icon icon={ChevronDownIcon} color={color} size="inline" />}

@@ -32,7 +32,7 @@ export interface ChartGeometry {
   getY(fahrenheit: number): number;
 }
 
-export function listLimits({ minTemp, maxTemp }: Reading): number[] {
+function listLimits({ minTemp, maxTemp }: Reading): number[] {
   return [minTemp, maxTemp].filter(limit => limit !== null);
 }
 
