@@ -8,6 +8,9 @@ import { Spinner } from '../Spinner';
 import { RowFrame } from './RowGroup';
 import { useNextPage, type PagedQueryResult } from './useNextPage';
 
+/** How far beyond the screen rows are rendered, in points. */
+const DRAW_DISTANCE = 250;
+
 export interface ListSection<Item> extends Partial<SectionTitleProps> {
   items: Item[];
 }
@@ -111,6 +114,7 @@ export function GroupedList<Item extends { id: string }>({
       }
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
+      drawDistance={DRAW_DISTANCE}
       refreshControl={useRefreshControl(query)}
       contentContainerStyle={useContentPadding()}
       // New rows at the top, such as a task that has just become overdue, should come into view.

@@ -7,6 +7,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { useUser } from '../../hooks/useUser';
 import { documentsApi } from '../../store/endpoints/documents';
 import { equipmentApi } from '../../store/endpoints/equipment';
+import { logsApi } from '../../store/endpoints/logs';
 import { servicesApi } from '../../store/endpoints/services';
 import { templatesApi } from '../../store/endpoints/templates';
 import { vendorsApi } from '../../store/endpoints/vendors';
@@ -32,6 +33,7 @@ export function ListPrefetcher() {
     void dispatch(servicesApi.endpoints.searchServices.initiate(filters, PREFETCH_OPTIONS));
     void dispatch(equipmentApi.endpoints.searchEquipment.initiate(filters, PREFETCH_OPTIONS));
     void dispatch(vendorsApi.endpoints.searchVendors.initiate(filters, PREFETCH_OPTIONS));
+    void dispatch(logsApi.endpoints.listLogs.initiate(filters, PREFETCH_OPTIONS));
     if (hasTemplatesTab)
       void dispatch(templatesApi.endpoints.listTemplates.initiate(undefined, PREFETCH_OPTIONS));
   }, [dispatch, now, isOnline, hasTemplatesTab, locationId]);

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@sidetowel/shared';
 import { createDocument } from '../support/facility-factories';
-import { createOrganization, createTemplate } from '../support/factories';
+import { createOrganization, createTask, createTemplate, submitRun } from '../support/factories';
 import { expect, test } from '../support/journey';
 
 let owner, manager, staff, location;
@@ -39,6 +39,15 @@ test('Templates opens offline without an earlier visit', async ({ app, context }
   await app.openTab('Templates');
 
   await expect(app.getButton('Actions for Walk-in cooler temp')).toBeVisible();
+});
+
+test('Logs opens offline without an earlier visit', async ({ app, context }) => {
+  await submitRun(manager, await createTask(owner, location));
+  await waitForPrefetch(app, '/logs', () => app.open(staff));
+  await context.setOffline(true);
+  await app.openTab('Logs');
+
+  await expect(app.getRow('Maria Manager')).toBeVisible();
 });
 
 test('an unvisited list is refreshed after an hour', async ({ app }) => {
