@@ -11,9 +11,6 @@ import { useNextPage, type PagedQueryResult } from './useNextPage';
 /** How far beyond the screen rows are rendered, in points. */
 const DRAW_DISTANCE = 250;
 
-/** About a screenful in one pass. The default of 2 needs several layout passes before first paint. */
-const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
-
 export interface ListSection<Item> extends Partial<SectionTitleProps> {
   items: Item[];
 }
@@ -118,7 +115,6 @@ export function GroupedList<Item extends { id: string }>({
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       drawDistance={DRAW_DISTANCE}
-      overrideProps={FIRST_RENDER_OPTIONS}
       refreshControl={useRefreshControl(query)}
       contentContainerStyle={useContentPadding()}
       // New rows at the top, such as a task that has just become overdue, should come into view.
