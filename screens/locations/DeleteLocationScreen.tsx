@@ -1,5 +1,6 @@
 import type { LocationDeletionPreview } from '@sidetowel/shared';
 import pluralize from 'pluralize';
+import { formatCount } from '../../components/format-count';
 import { ConfirmNameScreen } from '../../components/forms/ConfirmNameScreen';
 import { PaperclipIcon, RefrigeratorIcon, ScrollTextIcon } from '../../components/icons';
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
@@ -14,8 +15,8 @@ import {
 
 const TITLE = 'Delete location';
 
-function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${pluralize(noun, count)}`;
+function describeCount(count: number, noun: string): string {
+  return `${formatCount(count)} ${pluralize(noun, count)}`;
 }
 
 function listConsequences(preview: LocationDeletionPreview) {
@@ -24,24 +25,24 @@ function listConsequences(preview: LocationDeletionPreview) {
       icon: ScrollTextIcon,
       title: 'Tasks and logs',
       subtitle: joinDetails(
-        formatCount(preview.taskCount, 'task'),
-        formatCount(preview.runCount, 'log entry'),
+        describeCount(preview.taskCount, 'task'),
+        describeCount(preview.runCount, 'log entry'),
       ),
     },
     {
       icon: RefrigeratorIcon,
       title: 'Equipment and services',
       subtitle: joinDetails(
-        formatCount(preview.equipmentCount, 'unit'),
-        formatCount(preview.serviceCount, 'service'),
+        describeCount(preview.equipmentCount, 'unit'),
+        describeCount(preview.serviceCount, 'service'),
       ),
     },
     {
       icon: PaperclipIcon,
       title: 'Documents, photos and files',
       subtitle: joinDetails(
-        formatCount(preview.documentCount, 'document'),
-        formatCount(preview.fileCount, 'file'),
+        describeCount(preview.documentCount, 'document'),
+        describeCount(preview.fileCount, 'file'),
       ),
     },
   ];
@@ -50,8 +51,8 @@ function listConsequences(preview: LocationDeletionPreview) {
 function OrphanedRecordsNotice({ preview }: { preview: LocationDeletionPreview }) {
   const { orphanedMemberCount, orphanedTemplateCount } = preview;
   const subjects = [
-    orphanedMemberCount > 0 && formatCount(orphanedMemberCount, 'team member'),
-    orphanedTemplateCount > 0 && formatCount(orphanedTemplateCount, 'template'),
+    orphanedMemberCount > 0 && describeCount(orphanedMemberCount, 'team member'),
+    orphanedTemplateCount > 0 && describeCount(orphanedTemplateCount, 'template'),
   ].filter(Boolean);
   if (subjects.length === 0) return null;
   return (

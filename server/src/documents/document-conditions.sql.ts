@@ -1,7 +1,8 @@
-import { canManage, getLocalDate, type DocumentStatus } from '@sidetowel/shared';
+import { canManage, type DocumentStatus } from '@sidetowel/shared';
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
 import type { LocationEntity } from '../locations/entities/location.entity';
 import type { Actor } from '../scope/actor';
+import { createLocalDayQuery } from '../scope/local-day-query.sql';
 import { DocumentEntity } from './entities/document.entity';
 
 const REMAINING_DAYS = 'document.expires_at - local_day.today';
@@ -15,11 +16,6 @@ export const DOCUMENT_STATUS_CONDITIONS: Record<DocumentStatus, string> = {
 
 const STAFF_VISIBILITY_CONDITION = "(document.kind = 'license' OR document.holder_id = :actorId)";
 
-const LOCAL_DAYS_SUBQUERY = `(
-  SELECT * FROM unnest(CAST(:localDayLocationIds AS uuid[]), CAST(:localDayDates AS date[]))
-  AS local_days (location_id, today)
-)`;
-
 /**
  * Starts a query over the documents that `actor` can see at `locations`, which must come from
  * `ScopeService`. It provides the aliases `document` and `local_day` (each location's today).
@@ -30,13 +26,7 @@ export function createDocumentQuery(
   locations: LocationEntity[],
   now: Date,
 ): SelectQueryBuilder<DocumentEntity> {
-  return database
-    .createQueryBuilder(DocumentEntity, 'document')
-    .innerJoin(LOCAL_DAYS_SUBQUERY, 'local_day', 'local_day.location_id = document.location_id')
+  return createLocalDayQuery(database, DocumentEntity, 'document', locations, now)
     .where(canManage(actor) ? 'TRUE' : STAFF_VISIBILITY_CONDITION)
-    .setParameters({
-      actorId: actor.id,
-      localDayLocationIds: locations.map(location => location.id),
-      localDayDates: locations.map(location => getLocalDate(now, location.timeZone)),
-    });
+    .setParameters({ actorId: actor.id });
 }

@@ -1,7 +1,5 @@
 import {
   CURRENT_LOOKBACK_DAYS,
-  getLocalDate,
-  toInstant,
   UPCOMING_DAYS,
   type TaskFlag,
   type TaskGroup,
@@ -9,6 +7,7 @@ import {
 } from '@sidetowel/shared';
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
 import type { LocationEntity } from '../locations/entities/location.entity';
+import { createLocalDayQuery } from '../scope/local-day-query.sql';
 import { TaskEntity } from './entities/task.entity';
 
 // The SQL form of getTaskStatus, getTaskGroup and isCurrentTask, for a query that createTaskQuery
@@ -48,12 +47,6 @@ export const CURRENT_TASK_CONDITION = `
     OR task.completed_at >= local_day.starts_at
   )`;
 
-const LOCAL_DAYS_SUBQUERY = `(
-  SELECT * FROM unnest(
-    CAST(:localDayLocationIds AS uuid[]), CAST(:localDayDates AS date[]), CAST(:localDayStarts AS timestamptz[])
-  ) AS local_days (location_id, today, starts_at)
-)`;
-
 /**
  * Starts a query over the visible tasks of `locations`, which must come from `ScopeService`. It
  * provides the aliases `task` and `local_day` (each location's today) and the parameter `:now`.
@@ -63,18 +56,7 @@ export function createTaskQuery(
   locations: LocationEntity[],
   now: Date,
 ): SelectQueryBuilder<TaskEntity> {
-  const localDays = locations.map(({ id, timeZone }) => {
-    const today = getLocalDate(now, timeZone);
-    return { id, today, startsAt: toInstant(today, '00:00', timeZone) };
-  });
-  return database
-    .createQueryBuilder(TaskEntity, 'task')
-    .innerJoin(LOCAL_DAYS_SUBQUERY, 'local_day', 'local_day.location_id = task.location_id')
+  return createLocalDayQuery(database, TaskEntity, 'task', locations, now)
     .where('NOT task.hidden')
-    .setParameters({
-      now,
-      localDayLocationIds: localDays.map(day => day.id),
-      localDayDates: localDays.map(day => day.today),
-      localDayStarts: localDays.map(day => day.startsAt),
-    });
+    .setParameters({ now });
 }
