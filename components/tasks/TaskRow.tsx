@@ -10,8 +10,9 @@ import {
   type TemperatureUnit,
 } from '@sidetowel/shared';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useNavigation';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { useSessionServices } from '../../hooks/useServices';
 import { useUser } from '../../hooks/useUser';
 import type { WithQueuedRun } from '../../services/sync/apply-queue';
@@ -31,7 +32,7 @@ const STATUS_TONES: Record<TaskStatus, Tone> = {
   missed: 'danger',
 };
 
-/** Below this width, in points of text at its default size, a badge goes under the title. */
+/** Below this scaled width, a badge goes under the title. */
 const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
 
 function renderResultBadge({ reading, outOfRange, skipped }: WithQueuedRun, unit: TemperatureUnit) {
@@ -77,14 +78,13 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
   const user = useUser();
   const { syncEngine } = useSessionServices();
   const { queuedRun, completedAt } = task;
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_TRAILING_BADGE;
   const hasFailed = queuedRun?.syncState === 'failed';
   const syncBadge = queuedRun && queuedRun.syncState !== 'synced' && (
     <SyncBadge syncState={queuedRun.syncState} />
   );
   const badge = renderBadge(task, now, user.tempUnit);
   const hasWideBadge = task.skipped || (task.outOfRange && task.reading === null);
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
   const inlineBadge = (syncBadge || hasWideBadge || isNarrow) && badge;
 
   return (
