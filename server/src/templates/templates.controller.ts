@@ -1,9 +1,9 @@
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import {
-  createTemplateSchema,
+  createTemplateRequestSchema,
   locationPageQuerySchema,
   updateTemplateSchema,
-  type CreateTemplateInput,
+  type CreateTemplateRequest,
   type LocationPageQuery,
   type Page,
   type Template,
@@ -35,7 +35,7 @@ export class TemplatesController {
   @AllowRoles('owner', 'manager')
   createTemplate(
     @CurrentActor() actor: Actor,
-    @Body({ schema: createTemplateSchema }) input: CreateTemplateInput,
+    @Body({ schema: createTemplateRequestSchema }) input: CreateTemplateRequest,
   ): Promise<Template> {
     return this.templates.createTemplate(actor, input);
   }

@@ -5,6 +5,7 @@ import {
   canManageLocations,
   findTemplateCrossFieldErrors,
   type CreateTemplateInput,
+  type CreateTemplateRequest,
   type LocationPageQuery,
   type Page,
   type Template,
@@ -16,6 +17,7 @@ import { In, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
 import { InvalidFieldsException, NotAllowedException } from '../common/exceptions';
 import { fetchPage } from '../common/pagination';
+import { isUniqueViolation } from '../database/query-errors';
 import { EquipmentEntity } from '../equipment/entities/equipment.entity';
 import { GenerationService } from '../generation/generation.service';
 import { LocationEntity } from '../locations/entities/location.entity';
@@ -81,11 +83,17 @@ export class TemplatesService {
     return this.scope.getRecord(actor, TemplateEntity, id);
   }
 
-  createTemplate(actor: Actor, input: CreateTemplateInput): Promise<Template> {
-    const template = { ...NEW_TEMPLATE_DEFAULTS, ...input, id: randomUUID(), orgId: actor.orgId };
-    return this.generation.applyChange(actor.orgId, { templateId: template.id }, transaction =>
-      this.saveVersion(transaction, actor, template),
-    );
+  async createTemplate(actor: Actor, input: CreateTemplateRequest): Promise<Template> {
+    const { id = randomUUID() } = input;
+    const template = { ...NEW_TEMPLATE_DEFAULTS, ...input, id, orgId: actor.orgId };
+    try {
+      return await this.generation.applyChange(actor.orgId, { templateId: id }, transaction =>
+        this.saveVersion(transaction, actor, template),
+      );
+    } catch (error) {
+      if (!isUniqueViolation(error)) throw error;
+      throw new ConflictException('This template has already been saved');
+    }
   }
 
   updateTemplate(actor: Actor, id: string, input: UpdateTemplateInput): Promise<Template> {
@@ -128,7 +136,9 @@ export class TemplatesService {
       await this.assertDefaultAssignee(transaction, template);
     }
 
-    await transaction.upsert(TemplateEntity, template, ['id']);
+    // Not an upsert: a new template's id comes from the client, and can be another organization's.
+    if (previous) await transaction.update(TemplateEntity, template.id, template);
+    else await transaction.insert(TemplateEntity, template);
     await transaction.insert(TemplateVersionEntity, { ...template, templateId: template.id });
     return template;
   }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   buildTemplate,
   createLocation,
@@ -177,5 +178,38 @@ describe('an item id chosen by the caller', () => {
     const input = buildTemplate([downtown.id], { items: [{ ...CHECK_ITEM, id }] });
     const { body } = await owner.post('/templates', input);
     expect(Object.keys(body.fields)).toEqual(['items.0.id']);
+  });
+});
+
+describe('an id made by the client', () => {
+  test('becomes the id of the template', async () => {
+    const id = randomUUID();
+    expect((await postTemplate({ id })).body.id).toBe(id);
+  });
+
+  test('gets a 409 and changes nothing when it is repeated', async () => {
+    expect((await postTemplate({ id: template.id, title: 'Repeated' })).status).toBe(409);
+    expect(await getStoredTemplate()).toEqual(template);
+  });
+
+  test('creates one template when it is sent concurrently', async () => {
+    const id = randomUUID();
+    const responses = await Promise.all(Array.from({ length: 4 }, () => postTemplate({ id })));
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
+  });
+
+  test("neither changes nor returns another organization's template", async () => {
+    const other = await createOrganization(server);
+    const { status, body } = await postTemplate(
+      { id: template.id, locationIds: [other.location.id] },
+      other.owner,
+    );
+    expect(status).toBe(409);
+    expect(body).toEqual({ message: 'This template has already been saved' });
+    expect(await getStoredTemplate()).toEqual(template);
+  });
+
+  test('is ignored in an edit', async () => {
+    expect((await patchTemplate({ id: randomUUID() })).body.id).toBe(template.id);
   });
 });

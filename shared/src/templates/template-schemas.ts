@@ -93,6 +93,12 @@ export const createTemplateSchema = z.object({
 });
 export type CreateTemplateInput = z.output<typeof createTemplateSchema>;
 
+export const createTemplateRequestSchema = createTemplateSchema.extend({
+  /** Made by the client, so that a repeated request gets a 409 instead of a second template. */
+  id: idSchema.optional(),
+});
+export type CreateTemplateRequest = z.output<typeof createTemplateRequestSchema>;
+
 export const updateTemplateSchema = createTemplateSchema.partial().extend({
   /** The version that the edit started from. */
   version: z.int32('Send the version that this edit started from'),
