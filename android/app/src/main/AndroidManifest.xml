@@ -20,6 +20,7 @@
   </queries>
 
   <!-- The React Native Gradle Plugin sets usesCleartextTraffic: true in debug, false in release. -->
+  <!-- The app is in English. With supportsRtl, an Arabic or Hebrew locale would mirror its keypad. -->
   <application
     android:name=".MainApplication"
     android:label="@string/app_name"
@@ -27,10 +28,10 @@
     android:allowBackup="false"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
-    android:supportsRtl="true">
+    android:supportsRtl="false"
+    tools:replace="android:supportsRtl">
     <activity
       android:name=".MainActivity"
-      android:label="@string/app_name"
       android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:launchMode="singleTask"
       android:windowSoftInputMode="adjustResize"
