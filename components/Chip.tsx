@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { SIZES } from '../theme/tokens';
 import { Icon } from './Icon';
 import { ChevronDownIcon, type LucideIcon } from './icons';
 import { Typography } from './Typography';
@@ -33,7 +34,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 active:opacity-70',
+        'min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1 active:opacity-70',
         isSelected ? 'border-iron bg-iron' : 'border-seam bg-surface',
       )}
     >
@@ -51,8 +52,10 @@ export function Chip({
   );
 }
 
-/** Scrolls horizontally, out to the edges of the screen. */
+/** Scrolls out to the screen's edges. On a tablet the column stops short of them, so it wraps. */
 export function ChipRow({ children }: { children: ReactNode }) {
+  const isTablet = useWindowDimensions().width > SIZES.column;
+  if (isTablet) return <View className="flex-row flex-wrap gap-2">{children}</View>;
   return (
     <ScrollView
       horizontal

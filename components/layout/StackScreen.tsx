@@ -8,6 +8,9 @@ import { Typography } from '../Typography';
 import { ConnectionBanner, RefreshSpinner } from './ConnectionBanner';
 import { ScreenFrame } from './ScreenFrame';
 
+/** The header does not scroll, so large text must leave room for the content. */
+const HEADER_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+
 export interface StackScreenProps {
   title: string;
   subtitle?: string;
@@ -29,11 +32,11 @@ export function StackScreen({ title, subtitle, headerAction, query, children }: 
           </View>
         )}
         <View className="flex-1">
-          <Typography variant="heading" role="heading" numberOfLines={2}>
+          <Typography variant="heading" role="heading" {...HEADER_TEXT_PROPS}>
             {title}
           </Typography>
           {subtitle ? (
-            <Typography variant="caption" color="steel" numberOfLines={2}>
+            <Typography variant="caption" color="steel" {...HEADER_TEXT_PROPS}>
               {subtitle}
             </Typography>
           ) : null}

@@ -10,19 +10,19 @@ import {
 } from '@sidetowel/shared';
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
-import { formatCount } from '../../components/format-count';
 import { Icon } from '../../components/Icon';
 import { ChevronRightIcon } from '../../components/icons';
 import { Typography } from '../../components/Typography';
 import { useAppNavigation } from '../../hooks/useNavigation';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { useUser } from '../../hooks/useUser';
 import { formatDoneRatio, formatPercent, listNonzeroCounts } from '../compliance/compliance-text';
 import { useDrillDown } from '../compliance/useDrillDown';
-import type { DashboardCardProps } from './dashboard-card';
+import { MIN_WIDTH_FOR_TWO_COLUMNS, type DashboardCardProps } from './dashboard-card';
 
 function DailyBars({ dailyCounts, today }: Pick<Dashboard, 'dailyCounts' | 'today'>) {
   return (
-    <View aria-hidden className="h-20 max-w-64 flex-1 flex-row gap-1.5">
+    <View aria-hidden className="h-20 max-w-64 grow basis-2/5 flex-row gap-1.5">
       {dailyCounts.map((counts, index) => {
         const date = addDays(today, index + 1 - dailyCounts.length);
         const percent = getCompliancePercent(counts);
@@ -50,7 +50,7 @@ function DailyBars({ dailyCounts, today }: Pick<Dashboard, 'dailyCounts' | 'toda
 /** The minimum width lines the labels up in columns when they wrap. */
 function DoneBreakdown({ counts }: Pick<Dashboard, 'counts'>) {
   const flagLabels = listNonzeroCounts(counts, ['late', ...COMPLIANCE_FLAGS]);
-  const labels = flagLabels.length > 0 ? flagLabels : [`${formatCount(counts.onTime)} on time`];
+  const labels = flagLabels.length > 0 ? flagLabels : listNonzeroCounts(counts, ['onTime']);
   return (
     <View className="flex-1 flex-row flex-wrap gap-x-2.5">
       {labels.map(label => (
@@ -65,6 +65,7 @@ function DoneBreakdown({ counts }: Pick<Dashboard, 'counts'>) {
 export function ComplianceCard({ dashboard, locationId }: DashboardCardProps) {
   const navigation = useAppNavigation();
   const canOpenReport = canManage(useUser());
+  const hasTwoColumns = useScaledWidth() >= MIN_WIDTH_FOR_TWO_COLUMNS;
   const { counts, compliancePercent, dailyCounts, today } = dashboard;
   const openTasks = useDrillDown(today);
   const openWindowTasks = () => openTasks({ locationId, ...getWindowRange(DASHBOARD_WINDOW_DAYS) });
@@ -75,9 +76,9 @@ export function ComplianceCard({ dashboard, locationId }: DashboardCardProps) {
       <Pressable
         role="button"
         onPress={openWindowTasks}
-        className="flex-row items-center justify-between gap-4 pb-3 pt-4 active:opacity-70"
+        className="flex-row flex-wrap items-center justify-between gap-4 pb-3 pt-4 active:opacity-70"
       >
-        <View className="w-1/2">
+        <View className={hasTwoColumns ? 'w-1/2' : 'w-full'}>
           <Typography variant="label" color="surface">
             Compliance, last&nbsp;{DASHBOARD_WINDOW_DAYS}&nbsp;days
           </Typography>

@@ -1,4 +1,5 @@
 import { TASK_COUNTER_GROUPS, type TaskCounters } from '@sidetowel/shared';
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -15,8 +16,9 @@ import { joinDetails } from '../../components/lists/ListRow';
 import { Typography } from '../../components/Typography';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppNavigation } from '../../hooks/useNavigation';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import type { ColorName } from '../../theme/tokens';
-import { CARD_TITLES, type DashboardCardProps } from './dashboard-card';
+import { CARD_TITLES, MIN_WIDTH_FOR_TWO_COLUMNS, type DashboardCardProps } from './dashboard-card';
 
 type CounterName = keyof TaskCounters | 'expiringDocuments';
 
@@ -39,11 +41,12 @@ interface CounterCardProps {
 function CounterCard({ name, count, warning, onPress }: CounterCardProps) {
   const { icon, alertColor } = COUNTER_STYLES[name];
   const color = count > 0 ? alertColor : undefined;
+  const hasTwoColumns = useScaledWidth() >= MIN_WIDTH_FOR_TWO_COLUMNS;
   return (
     <Card
       accessibilityLabel={joinDetails(`${CARD_TITLES[name]}: ${formatCount(count)}`, warning)}
       onPress={onPress}
-      className="grow basis-2/5 py-3"
+      className={clsx('py-3', hasTwoColumns ? 'grow basis-2/5' : 'w-full')}
     >
       <View className="flex-row flex-wrap items-center justify-between">
         <Typography variant="title" color={color}>

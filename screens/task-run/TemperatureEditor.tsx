@@ -4,7 +4,7 @@ import {
   formatTemperature,
   parseTemperature,
 } from '@sidetowel/shared';
-import { Pressable, TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import type { BadgeProps } from '../../components/Badge';
 import { CheckIcon, TriangleAlertIcon } from '../../components/icons';
@@ -14,62 +14,7 @@ import { ItemCard, type ItemEditorProps } from './ItemCard';
 import { LimitRange } from './LimitRange';
 import { listCorrectiveActions } from './note-suggestions';
 import { NoteEditor } from './NoteEditor';
-
-function ReadingInput({
-  state: { item, answer },
-  flow,
-  isOutOfRange,
-}: ItemEditorProps & { isOutOfRange: boolean }) {
-  const isKeypadOpen = flow.focus?.isKeypadOpen;
-  const display = (
-    <View className="flex-row items-baseline gap-1.5" aria-hidden>
-      <Typography
-        variant="reading"
-        color={isOutOfRange ? 'danger' : answer.text ? 'iron' : 'steel'}
-        numberOfLines={1}
-        className="shrink"
-      >
-        {answer.text || '––'}
-      </Typography>
-      <Typography variant="title" color={isOutOfRange ? 'danger' : 'steel'}>
-        °{flow.draft.unit}
-      </Typography>
-    </View>
-  );
-
-  if (!isKeypadOpen) {
-    return (
-      <Pressable
-        role="button"
-        aria-label={`Change the reading, ${answer.text}`}
-        onPress={() => flow.setKeypadOpen(true)}
-        className="flex-1 active:opacity-70"
-      >
-        {display}
-      </Pressable>
-    );
-  }
-  return (
-    <View className="flex-1">
-      {display}
-      {/* A transparent input receives a hardware keyboard, pasted text and screen reader focus. */}
-      <TextInput
-        aria-label={`${item.label}, °${flow.draft.unit}`}
-        value={answer.text}
-        onChangeText={flow.typeReading}
-        onSubmitEditing={flow.advance}
-        submitBehavior="submit"
-        autoFocus
-        selectTextOnFocus
-        caretHidden
-        autoCorrect={false}
-        showSoftInputOnFocus={false}
-        selectionColor="transparent"
-        className="absolute inset-0 text-transparent"
-      />
-    </View>
-  );
-}
+import { ReadingInput } from './ReadingInput';
 
 export function TemperatureEditor({ state, flow }: ItemEditorProps) {
   const { item, answer, error } = state;
@@ -98,13 +43,14 @@ export function TemperatureEditor({ state, flow }: ItemEditorProps) {
           Recorded as {formatTemperature(previousReading, unit)}
         </Typography>
       )}
-      <View className="flex-row items-center">
+      <View className="flex-row items-center gap-2">
         <ReadingInput state={state} flow={flow} isOutOfRange={violation !== null} />
         {item.required && !state.isAnswered && (
           <ActionButton
             label="Couldn't do this"
             variant="text"
             size="small"
+            className="shrink"
             onPress={() => flow.skipItem(state)}
           />
         )}

@@ -30,18 +30,24 @@ async function scrollItemIntoView(
 }
 
 /** Keeps the focused item clear of the keypad and the keyboard. */
-export function useFocusScroll({ focus, submitCount }: RunFlow) {
+export function useFocusScroll({ focus, focused, submitCount }: RunFlow) {
   const listRef = useRef<FlashListRef<ItemState>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [viewportHeight, setViewportHeight] = useState(0);
+  // A typed reading can add a note editor below itself, so it is no longer at the card's end.
+  const isEditingReading = Boolean(focus?.isKeypadOpen && focused?.isAnswered);
 
   useEffect(() => {
     const list = listRef.current;
     if (!list || !isLoaded || viewportHeight === 0) return;
-    if (focus) void scrollItemIntoView(list, { ...focus, viewportHeight });
-    // With no item to blame, the blocker is the correction's reason, which is in the header.
-    else if (submitCount > 0) list.scrollToTop({ animated: true });
-  }, [focus, submitCount, isLoaded, viewportHeight]);
+    if (focus) {
+      const prefersEnd = focus.prefersEnd && !isEditingReading;
+      void scrollItemIntoView(list, { index: focus.index, viewportHeight, prefersEnd });
+    } else if (submitCount > 0) {
+      // No item has an error, so the blocker is the correction's reason, which is in the header.
+      list.scrollToTop({ animated: true });
+    }
+  }, [focus, isEditingReading, submitCount, isLoaded, viewportHeight]);
 
   return {
     listRef,
