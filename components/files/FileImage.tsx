@@ -30,7 +30,9 @@ export function FileImage({ file, variant, className }: FileImageProps) {
       {uri === undefined && <Spinner />}
       {uri === null && <Icon icon={ImageOffIcon} color="steel" />}
       {uri === null && !isThumbnail && (
-        <Typography color="steel">This photo will load once you are connected.</Typography>
+        <Typography color="steel" className="px-page text-center">
+          This photo will load once you are connected.
+        </Typography>
       )}
     </View>
   );

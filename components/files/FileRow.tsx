@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAsyncAction } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
 import type { ApiError } from '../../services/api-error';
+import type { AppServices } from '../../services/app-services';
 import { resolveFileUri, type ViewableFile } from '../../services/attachment-uri';
 import { IconButton } from '../IconButton';
 import { ClockIcon, FileTextIcon, PlayIcon, XIcon } from '../icons';
@@ -17,6 +18,13 @@ const NO_VIEWER_ERROR: ApiError = {
   message: 'No app on this device can open this file.',
 };
 
+async function openInSystemViewer(services: AppServices, file: ViewableFile): Promise<void> {
+  const uri = await resolveFileUri(services, file, 'original');
+  await services.device.viewFile({ uri, name: file.name, mime: file.mime }).catch(() => {
+    throw NO_VIEWER_ERROR;
+  });
+}
+
 interface FileRowProps {
   file: ViewableFile;
   /** Defaults to the file's name. */
@@ -29,10 +37,13 @@ export function FileRow({ file, title = file.name, onRemove }: FileRowProps) {
   const services = useServices();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [openExternally, isOpening] = useAsyncAction(async () => {
-    const uri = await resolveFileUri(services, file, 'original');
-    await services.device.viewFile({ uri, name: file.name, mime: file.mime }).catch(() => {
-      throw NO_VIEWER_ERROR;
-    });
+    try {
+      await openInSystemViewer(services, file);
+    } catch (error) {
+      // The photo viewer is a Modal, which would cover the error toast.
+      setIsViewerOpen(false);
+      throw error;
+    }
   });
 
   if ('received' in file && !file.received) {

@@ -17,7 +17,7 @@ import { GridSection } from './GridSection';
 import { MostMissedSection } from './MostMissedSection';
 import { OutOfRangeSection } from './OutOfRangeSection';
 import { ReportLocationButton } from './ReportLocationButton';
-import { SummaryCard } from './SummaryCard';
+import { ComplianceSummaryCard } from './ComplianceSummaryCard';
 import { useComplianceReport } from './useComplianceReport';
 import { useLocationLabels } from './useLocationLabels';
 
@@ -49,7 +49,7 @@ export function ComplianceScreen() {
         </ChipRow>
         {report ? (
           <>
-            <SummaryCard report={report} locationId={locationId} days={days} />
+            <ComplianceSummaryCard report={report} locationId={locationId} days={days} />
             <GridSection key={days} report={report} days={days} />
             <MostMissedSection report={report} locationId={locationId} days={days} />
             <OutOfRangeSection report={report} locationId={locationId} days={days} />

@@ -14,35 +14,36 @@ function formatColumnLabel({ fromDayOffset, toDayOffset }: DayRange, today: Cale
 }
 
 export function GridHeader({ grid, today }: { grid: GridColumns; today: CalendarDate }) {
+  const { columns, periodCount, periodUnit } = grid;
   return (
     <View>
       {(grid.hasEarlierPage || grid.hasLaterPage) && (
         <View className="-mb-2 flex-row items-center justify-between px-2 pt-1">
           <IconButton
             icon={ChevronLeftIcon}
-            label="Earlier weeks"
+            label={`Earlier ${periodUnit}s`}
             isDisabled={!grid.hasEarlierPage}
             onPress={grid.showEarlierPage}
           />
           <Typography variant="label" color="steel">
-            Week starting
+            {periodUnit === 'week' ? 'Week starting' : `${columns.length} of ${periodCount} days`}
           </Typography>
           <IconButton
             icon={ChevronRightIcon}
-            label="Later weeks"
+            label={`Later ${periodUnit}s`}
             isDisabled={!grid.hasLaterPage}
             onPress={grid.showLaterPage}
           />
         </View>
       )}
       {/* Each cell's own label names its dates. */}
-      <View aria-hidden className="flex-row px-2.5 py-2">
-        {grid.columns.map(({ period, periodIndex }) => (
+      <View aria-hidden className="flex-row justify-center px-2.5 py-2">
+        {columns.map(({ period, periodIndex }) => (
           <Typography
             key={periodIndex}
             variant="micro"
             color={period.toDayOffset === 0 ? 'iron' : 'steel'}
-            className="flex-1 text-center"
+            className="min-w-11 flex-1 text-center"
           >
             {formatColumnLabel(period, today)}
           </Typography>

@@ -25,7 +25,7 @@ function GridCell({ percent, label, onPress }: GridCellProps) {
       role="button"
       aria-label={`${label}: ${percent === null ? 'no tasks counted' : formatPercent(percent)}`}
       onPress={onPress}
-      className="h-target flex-1 px-0.5 pb-3 active:opacity-70"
+      className="h-target min-w-11 flex-1 px-0.5 pb-3 active:opacity-70"
     >
       <View className={clsx('flex-1 items-center justify-center rounded-lg', tintClass)}>
         <Typography variant="micro" color={color}>
@@ -43,7 +43,7 @@ interface GridRowProps {
   today: CalendarDate;
 }
 
-/** The name has its own line, which leaves the full width for cells that a thumb can hit. */
+/** The name has its own line, which leaves the full width for the cells' touch targets. */
 export function GridRow({ location, columns, days, today }: GridRowProps) {
   const openTasks = useDrillDown(today);
   const { id: locationId, name, counts, periodPercents } = location;
@@ -59,7 +59,7 @@ export function GridRow({ location, columns, days, today }: GridRowProps) {
         </Typography>
         <Typography variant="value">{formatPercent(getCompliancePercent(counts))}</Typography>
       </Pressable>
-      <View className="flex-row px-2.5">
+      <View className="flex-row justify-center px-2.5">
         {columns.map(({ period, periodIndex }) => (
           <GridCell
             key={periodIndex}

@@ -9,12 +9,6 @@ import { useGridColumns } from './useGridColumns';
 
 const MAX_VISIBLE_LOCATIONS = 5;
 
-function getGridTitle({ periods, locations }: ComplianceReport): string {
-  const isDaily = periods.every(period => period.fromDayOffset === period.toDayOffset);
-  const periodName = isDaily ? 'day' : 'week';
-  return locations.length > 1 ? `By location and ${periodName}` : `By ${periodName}`;
-}
-
 /** The worst locations. The others are on their own screen, which is virtualized and searchable. */
 export function GridSection({
   report,
@@ -23,9 +17,11 @@ export function GridSection({
   const navigation = useAppNavigation();
   const { locations, periods, today } = report;
   const grid = useGridColumns(periods);
+  const title =
+    locations.length > 1 ? `By location and ${grid.periodUnit}` : `By ${grid.periodUnit}`;
   return (
     <>
-      <SectionTitle title={getGridTitle(report)} />
+      <SectionTitle title={title} />
       <RowGroup>
         <GridHeader grid={grid} today={today} />
         {locations.slice(0, MAX_VISIBLE_LOCATIONS).map(location => (

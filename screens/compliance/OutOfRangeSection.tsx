@@ -32,7 +32,7 @@ function OutOfRangeRow({ reading, showsLocation, now }: OutOfRangeRowProps) {
     <ListRow
       title={`${reading.label}, ${formatTemperature(reading.value, tempUnit)}`}
       subtitle={joinDetails(
-        showsLocation && reading.locationName,
+        showsLocation ? reading.locationName : reading.authorName,
         reading.equipmentName,
         formatDateTime(reading.submittedAt, reading.timeZone, now),
       )}

@@ -13,9 +13,9 @@ import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import { useUser } from '../../hooks/useUser';
 import { useDeleteDocumentMutation } from '../../store/endpoints/documents';
 import { DeleteRecordButton } from '../facility/DeleteRecordButton';
-import { FilesSection, SectionFallback } from '../facility/record-sections';
+import { FilesSection, HistoryFallback } from '../facility/record-sections';
 import { RecordDetailScreen } from '../facility/RecordDetailScreen';
-import { SummaryCard } from '../facility/SummaryCard';
+import { RecordSummaryCard } from '../facility/RecordSummaryCard';
 import { useLocalToday } from '../facility/useLocalToday';
 import {
   describeRemainingTime,
@@ -63,7 +63,7 @@ export function DocumentDetailScreen() {
         />
       }
     >
-      <SummaryCard
+      <RecordSummaryCard
         icon={DOCUMENT_KIND_ICONS[document.kind]}
         tone={DOCUMENT_STATUS_TONES[status]}
         label="Expiry date"
@@ -98,7 +98,7 @@ export function DocumentDetailScreen() {
       {query.currentData ? (
         <RenewalHistory renewals={query.currentData.renewals} />
       ) : (
-        <SectionFallback query={query} />
+        <HistoryFallback query={query} />
       )}
     </RecordDetailScreen>
   );

@@ -70,7 +70,11 @@ function DocumentForm({ document }: { document: RenewableDocument | undefined })
       files: document?.attachments ?? [],
     },
     schema: createDocumentSchema,
-    toInput: values => (values.kind === 'license' ? { ...values, holderId: null } : values),
+    toInput: values => ({
+      ...values,
+      name: values.name.trim() || DOCUMENT_KIND_LABELS[values.kind],
+      holderId: values.kind === 'license' ? null : values.holderId,
+    }),
     save: (input, changes) =>
       (document ? updateDocument({ id: document.id, ...changes }) : createDocument(input)).unwrap(),
     successMessage: 'Document saved',

@@ -26,7 +26,7 @@ function EquipmentForm({ equipment }: { equipment: Equipment | undefined }) {
     initialValues: {
       locationId: equipment?.locationId ?? defaultLocationId,
       name: equipment?.name ?? '',
-      type: equipment?.type ?? '',
+      type: equipment?.type ?? null,
       installDate: equipment?.installDate ?? null,
       notes: equipment?.notes ?? '',
       files: equipment?.attachments ?? [],

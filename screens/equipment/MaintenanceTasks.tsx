@@ -8,7 +8,7 @@ import { useQueuedRuns } from '../../hooks/useQueuedRuns';
 import { useUser } from '../../hooks/useUser';
 import { applyQueue, type WithQueuedRun } from '../../services/sync/apply-queue';
 import { useListEquipmentTasksQuery } from '../../store/endpoints/equipment';
-import { SectionFallback } from '../facility/record-sections';
+import { HistoryFallback } from '../facility/record-sections';
 
 const UPCOMING_TASK_COUNT = 3;
 const HISTORY_TASK_COUNT = 5;
@@ -36,7 +36,7 @@ export function MaintenanceTasks({ equipment }: { equipment: Equipment }) {
     order: 'asc',
     limit: UPCOMING_TASK_COUNT,
   });
-  if (!recentQuery.currentData) return <SectionFallback query={recentQuery} />;
+  if (!recentQuery.currentData) return <HistoryFallback query={recentQuery} />;
 
   const chronologicalTasks = [...recentQuery.currentData.items]
     .reverse()

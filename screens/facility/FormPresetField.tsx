@@ -16,7 +16,7 @@ interface FormPresetFieldProps {
   getIcon(preset: string): LucideIcon;
 }
 
-/** A text value that is usually one of `presets`, and can otherwise be typed. */
+/** Holds null until a choice is made, then one of `presets` or the text typed under "Other". */
 export function FormPresetField({
   name,
   label,
@@ -24,9 +24,9 @@ export function FormPresetField({
   presets,
   getIcon,
 }: FormPresetFieldProps) {
-  const { value, error, setValue } = useFormField<string>(name);
+  const { value, error, setValue } = useFormField<string | null>(name);
   const [isOpen, setIsOpen] = useState(false);
-  const [isCustom, setIsCustom] = useState(value !== '' && !presets.includes(value));
+  const [isCustom, setIsCustom] = useState(value !== null && !presets.includes(value));
   const presetOptions = presets.map(preset => ({
     value: preset,
     label: preset,

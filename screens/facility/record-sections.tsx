@@ -7,6 +7,7 @@ import type { QueryResult } from '../../components/QueryFallback';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Spinner } from '../../components/Spinner';
 import { Typography } from '../../components/Typography';
+import { toApiError } from '../../services/api-error';
 
 export function FilesSection({ attachments }: { attachments: Attachment[] }) {
   if (attachments.length === 0) return null;
@@ -34,12 +35,12 @@ export function NotesSection({ notes }: { notes: string }) {
   );
 }
 
-/** The loading or failed state of one section, while the rest of the screen stays readable. */
-export function SectionFallback({ query }: { query: Pick<QueryResult, 'isError' | 'refetch'> }) {
+/** The loading or failed state of a record's history, while the rest of the screen stays readable. */
+export function HistoryFallback({ query }: { query: QueryResult }) {
   if (!query.isError) return <Spinner />;
   return (
     <Notice
-      message="The history is not saved on this phone yet. It will load once you are connected."
+      message={`The history did not load. ${toApiError(query.error).message}`}
       action={{ label: 'Try again', onPress: query.refetch }}
     />
   );

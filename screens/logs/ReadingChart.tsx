@@ -93,7 +93,7 @@ function Plot({ history, width }: { history: ReadingHistory; width: number }) {
           y={geometry.getY(fahrenheit)}
           textAnchor="end"
           alignmentBaseline="middle"
-          fontFamily={FONTS.semibold}
+          fontFamily={FONTS.bold}
           fontSize={TYPE_SCALE.micro.size}
           fill={colors.steel}
         >
@@ -144,7 +144,7 @@ export function ReadingChart({ history }: { history: ReadingHistory }) {
         style={{ marginLeft: AXIS_WIDTH, marginRight: SELECTION_RADIUS }}
       >
         {axisDates.map(date => (
-          <Typography key={date} variant="caption" color="steel">
+          <Typography key={date} variant="micro" color="steel">
             {formatDate(date, 'short')}
           </Typography>
         ))}

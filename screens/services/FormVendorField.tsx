@@ -11,7 +11,7 @@ import { useVendorRecord } from '../vendors/useVendorRecord';
 
 interface VendorFieldValues {
   locationId: string | null;
-  category: string;
+  category: string | null;
   vendorId: string | null;
 }
 
@@ -47,7 +47,7 @@ export function FormVendorField() {
 
   const openVendorForm = () =>
     navigation.navigate('VendorForm', {
-      category,
+      category: category ?? undefined,
       locationId: locationId ?? undefined,
       isForService: true,
     });

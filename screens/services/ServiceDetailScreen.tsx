@@ -18,10 +18,10 @@ import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import { useUser } from '../../hooks/useUser';
 import { useDeleteServiceMutation } from '../../store/endpoints/services';
 import { DeleteRecordButton } from '../facility/DeleteRecordButton';
-import { FilesSection, NotesSection, SectionFallback } from '../facility/record-sections';
+import { FilesSection, HistoryFallback, NotesSection } from '../facility/record-sections';
 import { RecordDetailScreen } from '../facility/RecordDetailScreen';
-import { getServiceCategoryIcon } from '../facility/service-category';
-import { SummaryCard } from '../facility/SummaryCard';
+import { getServiceCategoryIcon } from '../facility/service-category-icons';
+import { RecordSummaryCard } from '../facility/RecordSummaryCard';
 import { useLocalToday } from '../facility/useLocalToday';
 import { CallButton } from '../vendors/CallButton';
 import { describeDueDate, SERVICE_STATUS_TONES } from './service-display';
@@ -66,7 +66,7 @@ export function ServiceDetailScreen() {
         />
       }
     >
-      <SummaryCard
+      <RecordSummaryCard
         icon={getServiceCategoryIcon(category)}
         tone={tone}
         label="Next due"
@@ -84,7 +84,7 @@ export function ServiceDetailScreen() {
             fraction={Math.min(1, countDaysBetween(lastDoneAt, today) / intervalDays)}
           />
         ) : null}
-      </SummaryCard>
+      </RecordSummaryCard>
       <RowGroup>
         {vendor ? (
           <ListRow
@@ -110,7 +110,7 @@ export function ServiceDetailScreen() {
       {query.currentData ? (
         <VisitHistory visits={query.currentData.visits} />
       ) : (
-        <SectionFallback query={query} />
+        <HistoryFallback query={query} />
       )}
     </RecordDetailScreen>
   );

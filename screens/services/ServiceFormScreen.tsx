@@ -15,15 +15,15 @@ import { useRouteParams } from '../../hooks/useNavigation';
 import { useCreateServiceMutation, useUpdateServiceMutation } from '../../store/endpoints/services';
 import { FormLocationField } from '../facility/FormLocationField';
 import { RecordFormScreen } from '../facility/RecordFormScreen';
-import { FormServiceCategoryField } from '../facility/service-category';
+import { FormServiceCategoryField } from '../facility/FormServiceCategoryField';
 import { useLocalToday } from '../facility/useLocalToday';
 import { useRecordForm } from '../facility/useRecordForm';
 import { FormVendorField } from './FormVendorField';
 import { useServiceRecord } from './useServiceRecord';
 
 /** `intervalDays` is null until it is edited, and until then follows the category's default. */
-function getIntervalText(values: { intervalDays: string | null; category: string }): string {
-  return values.intervalDays ?? String(getDefaultIntervalDays(values.category) ?? '');
+function getIntervalText(values: { intervalDays: string | null; category: string | null }): string {
+  return values.intervalDays ?? String(getDefaultIntervalDays(values.category ?? '') ?? '');
 }
 
 function ServiceForm({ service }: { service: Service | undefined }) {
@@ -35,7 +35,7 @@ function ServiceForm({ service }: { service: Service | undefined }) {
   const form = useRecordForm({
     initialValues: {
       locationId: service?.locationId ?? defaultLocationId,
-      category: service?.category ?? '',
+      category: service?.category ?? null,
       vendorId: service?.vendorId ?? null,
       intervalDays: service ? String(service.intervalDays) : null,
       lastDoneAt: service?.lastDoneAt ?? null,
@@ -56,7 +56,7 @@ function ServiceForm({ service }: { service: Service | undefined }) {
 
   const { category, locationId, lastDoneAt } = form.values;
   const today = getToday(locationId);
-  const defaultInterval = getDefaultIntervalDays(category);
+  const defaultInterval = getDefaultIntervalDays(category ?? '');
   const intervalText = getIntervalText(form.values);
   const intervalDays = intervalDaysSchema.safeParse(Number(intervalText)).data;
   const nextDueAt = lastDoneAt && intervalDays ? addDays(lastDoneAt, intervalDays) : undefined;

@@ -14,7 +14,7 @@ import { Typography } from '../../components/Typography';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { TONES } from '../../theme/tones';
 import { RowCaption } from '../facility/RowCaption';
-import { getServiceCategoryIcon } from '../facility/service-category';
+import { getServiceCategoryIcon } from '../facility/service-category-icons';
 import { describeDueDate, SERVICE_STATUS_TONES } from './service-display';
 
 interface ServiceRowProps {

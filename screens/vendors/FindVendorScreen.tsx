@@ -14,7 +14,7 @@ import { useLocations } from '../../hooks/useLocations';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import { useSearchVendorsInfiniteQuery } from '../../store/endpoints/vendors';
 import { RecordListScreen } from '../facility/RecordListScreen';
-import { getServiceCategoryIcon } from '../facility/service-category';
+import { getServiceCategoryIcon } from '../facility/service-category-icons';
 import { useSearchableList } from '../facility/useSearchableList';
 import { CallButton } from './CallButton';
 

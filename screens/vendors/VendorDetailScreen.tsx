@@ -6,8 +6,8 @@ import { useDeleteVendorMutation } from '../../store/endpoints/vendors';
 import { DeleteRecordButton } from '../facility/DeleteRecordButton';
 import { FilesSection } from '../facility/record-sections';
 import { RecordDetailScreen } from '../facility/RecordDetailScreen';
-import { getServiceCategoryIcon } from '../facility/service-category';
-import { SummaryCard } from '../facility/SummaryCard';
+import { getServiceCategoryIcon } from '../facility/service-category-icons';
+import { RecordSummaryCard } from '../facility/RecordSummaryCard';
 import { CallButton } from './CallButton';
 import { useVendorRecord } from './useVendorRecord';
 
@@ -36,7 +36,7 @@ export function VendorDetailScreen() {
         )
       }
     >
-      <SummaryCard
+      <RecordSummaryCard
         icon={getServiceCategoryIcon(vendor.category)}
         tone="brand"
         label="Phone"

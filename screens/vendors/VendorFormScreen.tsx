@@ -12,14 +12,14 @@ import { useLocations } from '../../hooks/useLocations';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import { useCreateVendorMutation, useUpdateVendorMutation } from '../../store/endpoints/vendors';
 import { RecordFormScreen } from '../facility/RecordFormScreen';
-import { FormServiceCategoryField } from '../facility/service-category';
+import { FormServiceCategoryField } from '../facility/FormServiceCategoryField';
 import { useRecordForm } from '../facility/useRecordForm';
 import { useVendorRecord } from './useVendorRecord';
 
 /** Sorted, with the last spelling of each city. */
 function listDistinctCities(cities: string[]): string[] {
   const citiesByKey = new Map(cities.map(city => [normalizeSearchText(city), city]));
-  return [...citiesByKey.values()].filter(city => city !== '').sort();
+  return [...citiesByKey.values()].sort();
 }
 
 function VendorForm({ vendor }: { vendor: Vendor | undefined }) {
@@ -33,6 +33,8 @@ function VendorForm({ vendor }: { vendor: Vendor | undefined }) {
   const cities = listDistinctCities(locations.map(location => location.city));
   const defaultCity =
     cities.length === 1 ? cities[0] : locations.find(({ id }) => id === locationId)?.city;
+  const initialCity = vendor?.city ?? defaultCity ?? null;
+  const selectableCities = initialCity ? listDistinctCities([...cities, initialCity]) : cities;
 
   const returnToService = ({ id }: Vendor) =>
     navigation.popTo('ServiceForm', { newVendorId: id }, { merge: true });
@@ -40,9 +42,9 @@ function VendorForm({ vendor }: { vendor: Vendor | undefined }) {
   const form = useRecordForm({
     initialValues: {
       name: vendor?.name ?? '',
-      category: vendor?.category ?? category ?? '',
+      category: vendor?.category ?? category ?? null,
       phone: vendor ? formatPhone(vendor.phone) : '',
-      city: vendor?.city ?? defaultCity ?? '',
+      city: initialCity,
       files: vendor?.attachments ?? [],
     },
     schema: createVendorSchema,
@@ -51,10 +53,6 @@ function VendorForm({ vendor }: { vendor: Vendor | undefined }) {
     successMessage: 'Vendor saved',
     closeForm: isForService ? returnToService : undefined,
   });
-  const cityOptions = listDistinctCities([...cities, form.initialValues.city]).map(city => ({
-    value: city,
-    label: city,
-  }));
 
   return (
     <RecordFormScreen
@@ -77,7 +75,7 @@ function VendorForm({ vendor }: { vendor: Vendor | undefined }) {
         label="City served"
         hint="Your locations in this city will see the vendor"
         icon={MapPinIcon}
-        options={cityOptions}
+        options={selectableCities.map(city => ({ value: city, label: city }))}
       />
     </RecordFormScreen>
   );

@@ -32,6 +32,21 @@ test('a grid cell opens the tasks of that location and day', async ({ app }) => 
   await expect(app.getRow('Due ')).toHaveText([/Floor drains.*Due Fri Mar 5.*Missed/]);
 });
 
+test.describe('on a phone 320 points wide', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the grid pages to its first day, whose cell is at least 44 points wide', async ({
+    app,
+  }) => {
+    await app.open(owner);
+    await app.press('Compare');
+    await app.press('Earlier days');
+
+    const { width } = await app.getButton('Airport, Thu Mar 4: 0%').boundingBox();
+    expect(width).toBeGreaterThanOrEqual(44);
+  });
+});
+
 test('90 days shows weeks, and an older out-of-range reading with its note', async ({ app }) => {
   await app.open(owner);
   await app.press('Compare');

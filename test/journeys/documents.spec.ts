@@ -89,6 +89,17 @@ test('an edit does not undo a renewal made while the form was open', async ({ ap
   ]);
 });
 
+test('a default name follows a change of kind', async ({ app }) => {
+  await createDocument(owner, location);
+  await openArea(app, manager, 'Documents');
+  await app.openRow('Food handler card');
+  await app.press('Edit');
+  await app.chooseOption('Kind', 'License');
+  await app.press('Save document');
+
+  await expect(app.getByRole('heading', 'License')).toBeVisible();
+});
+
 test('a file that is too large is refused before the upload', async ({ app }) => {
   await startNewCard(app);
   await attachFile(app, { ...PDF_FILE, buffer: Buffer.alloc(20 * MEGABYTE + 1) });

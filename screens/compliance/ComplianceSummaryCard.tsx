@@ -85,7 +85,7 @@ function CountButton({ name, count, previousCount, onPress }: CountButtonProps) 
   );
 }
 
-export function SummaryCard({
+export function ComplianceSummaryCard({
   report,
   locationId,
   days,

@@ -7,7 +7,7 @@ import type { LucideIcon } from '../../components/icons';
 import { Typography } from '../../components/Typography';
 import type { Tone } from '../../theme/tones';
 
-interface SummaryCardProps {
+interface RecordSummaryCardProps {
   icon: LucideIcon;
   tone: Tone;
   label: string;
@@ -18,7 +18,7 @@ interface SummaryCardProps {
 }
 
 /** The most important fact about a record, at the top of its screen. */
-export function SummaryCard({
+export function RecordSummaryCard({
   icon,
   tone,
   label,
@@ -26,7 +26,7 @@ export function SummaryCard({
   value,
   caption,
   children,
-}: SummaryCardProps) {
+}: RecordSummaryCardProps) {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">

@@ -1,8 +1,4 @@
-import {
-  findStandardServiceCategory,
-  SERVICE_CATEGORIES,
-  type StandardServiceCategory,
-} from '@sidetowel/shared';
+import { findStandardServiceCategory, type StandardServiceCategory } from '@sidetowel/shared';
 import {
   BugIcon,
   DropletsIcon,
@@ -18,7 +14,6 @@ import {
   ZapIcon,
   type LucideIcon,
 } from '../../components/icons';
-import { FormPresetField } from './FormPresetField';
 
 const CATEGORY_ICONS: Record<StandardServiceCategory, LucideIcon> = {
   Refrigeration: RefrigeratorIcon,
@@ -40,16 +35,4 @@ const CATEGORY_ICONS: Record<StandardServiceCategory, LucideIcon> = {
 export function getServiceCategoryIcon(category: string): LucideIcon {
   const standardCategory = findStandardServiceCategory(category);
   return standardCategory ? CATEGORY_ICONS[standardCategory] : HardHatIcon;
-}
-
-export function FormServiceCategoryField() {
-  return (
-    <FormPresetField
-      name="category"
-      label="Service"
-      customLabel="Name of the service"
-      presets={SERVICE_CATEGORIES}
-      getIcon={getServiceCategoryIcon}
-    />
-  );
 }
