@@ -3,6 +3,7 @@ import { Cron, CronExpression } from '@nestjs/schedule';
 import { DAY_MS, HOUR_MS } from '@sidetowel/shared';
 import { EntityManager, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../common/clock';
+import { prepareStatement } from '../database/prepared-statement';
 import type { Actor } from '../scope/actor';
 import { SessionEntity } from './entities/session.entity';
 import { createToken, hashToken } from './secrets';
@@ -18,6 +19,11 @@ const FIND_ACTOR_SQL = `
          sessions.id AS "sessionId", sessions.last_used_at AS "lastUsedAt"
   FROM sessions JOIN users ON users.id = sessions.user_id
   WHERE sessions.token_hash = $1 AND users.removed_at IS NULL`;
+
+const executeFindActor = prepareStatement<Actor & { lastUsedAt: Date }>(
+  'find_actor',
+  FIND_ACTOR_SQL,
+);
 
 @Injectable()
 export class SessionsService {
@@ -38,9 +44,7 @@ export class SessionsService {
   }
 
   async findActor(token: string): Promise<Actor | null> {
-    const [row] = await this.database.query<(Actor & { lastUsedAt: Date })[]>(FIND_ACTOR_SQL, [
-      hashToken(token),
-    ]);
+    const [row] = await executeFindActor(this.database, [hashToken(token)]);
     if (!row) return null;
 
     const { lastUsedAt, ...actor } = row;

@@ -30,6 +30,7 @@ export async function fetchPage<Entity extends ObjectLiteral>(
   query: SelectQueryBuilder<Entity>,
   { cursor, limit }: PageQuery,
   { by, direction = 'ASC' }: PageOrder<Entity>,
+  loadRows = (pageQuery: SelectQueryBuilder<Entity>) => pageQuery.getMany(),
 ): Promise<Page<Entity>> {
   const properties = [...by, 'id'];
   const columns = properties.map(property => `${query.alias}.${property}`);
@@ -43,7 +44,7 @@ export async function fetchPage<Entity extends ObjectLiteral>(
   }
   for (const column of columns) query.addOrderBy(column, direction);
 
-  const rows = await query.limit(limit + 1).getMany();
+  const rows = await loadRows(query.limit(limit + 1));
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   const hasNextPage = lastItem !== undefined && rows.length > limit;

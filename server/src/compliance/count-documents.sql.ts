@@ -1,5 +1,6 @@
 import type { Dashboard } from '@sidetowel/shared';
 import type { EntityManager } from 'typeorm';
+import { countRows } from '../database/count-rows.sql';
 import {
   createDocumentQuery,
   DOCUMENT_STATUS_CONDITIONS,
@@ -9,16 +10,14 @@ import type { Actor } from '../scope/actor';
 
 type DocumentCounts = Pick<Dashboard, 'expiringDocuments' | 'expiredDocuments'>;
 
-export async function countDocuments(
+export function countDocuments(
   database: EntityManager,
   actor: Actor,
   locations: LocationEntity[],
   now: Date,
 ): Promise<DocumentCounts> {
-  const query = createDocumentQuery(database, actor, locations, now).select([
-    `COUNT(*) FILTER (WHERE ${DOCUMENT_STATUS_CONDITIONS.expiring}) AS "expiringDocuments"`,
-    `COUNT(*) FILTER (WHERE ${DOCUMENT_STATUS_CONDITIONS.expired}) AS "expiredDocuments"`,
-  ]);
-  // An aggregate without GROUP BY always returns one row.
-  return (await query.getRawOne()) as DocumentCounts;
+  return countRows(createDocumentQuery(database, actor, locations, now), {
+    expiringDocuments: DOCUMENT_STATUS_CONDITIONS.expiring,
+    expiredDocuments: DOCUMENT_STATUS_CONDITIONS.expired,
+  });
 }

@@ -1,11 +1,19 @@
-import type { ComplianceCounts, DayRange, MissedTemplate, TaskCounters } from '@sidetowel/shared';
+import {
+  UPCOMING_DAYS,
+  type ComplianceCounts,
+  type DayRange,
+  type MissedTemplate,
+  type TaskCounters,
+} from '@sidetowel/shared';
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
+import { countRows, listCountColumns } from '../database/count-rows.sql';
 import type { LocationEntity } from '../locations/entities/location.entity';
 import type { TaskEntity } from '../tasks/entities/task.entity';
 import {
   createTaskQuery,
   TASK_FLAG_CONDITIONS,
   TASK_GROUP_CONDITIONS,
+  UNRESOLVED_TASK_CONDITION,
 } from '../tasks/task-conditions.sql';
 import { TemplateEntity } from '../templates/entities/template.entity';
 
@@ -13,9 +21,7 @@ import { TemplateEntity } from '../templates/entities/template.entity';
 
 const MAX_MISSED_TEMPLATES = 5;
 
-type TaskCounts = ComplianceCounts & TaskCounters;
-
-const COUNT_CONDITIONS: Record<keyof TaskCounts, string> = {
+const COUNT_CONDITIONS: Record<keyof ComplianceCounts, string> = {
   onTime: TASK_FLAG_CONDITIONS.on_time,
   late: TASK_FLAG_CONDITIONS.late,
   overdue: TASK_GROUP_CONDITIONS.overdue,
@@ -23,11 +29,9 @@ const COUNT_CONDITIONS: Record<keyof TaskCounts, string> = {
   outOfRange: TASK_FLAG_CONDITIONS.out_of_range,
   skipped: TASK_FLAG_CONDITIONS.skipped,
   syncedLate: TASK_FLAG_CONDITIONS.synced_late,
-  dueToday: TASK_GROUP_CONDITIONS.due_today,
-  upcoming: TASK_GROUP_CONDITIONS.upcoming,
 };
 
-export interface PeriodCounts extends TaskCounts {
+export interface PeriodCounts extends ComplianceCounts {
   locationId: string;
   periodIndex: number;
 }
@@ -57,18 +61,27 @@ export function countTasksByPeriod(
     fromDayOffset: Math.min(...periodStarts),
     toDayOffset: Math.max(...periods.map(period => period.toDayOffset)),
   };
-  const countColumns = Object.entries(COUNT_CONDITIONS).map(
-    ([name, condition]) => `COUNT(*) FILTER (WHERE ${condition}) AS "${name}"`,
-  );
   return createRangeQuery(database, locations, now, range)
     .select([
       'task.location_id AS "locationId"',
       'width_bucket(task.due_date - local_day.today, CAST(:periodStarts AS integer[])) - 1 AS "periodIndex"',
-      ...countColumns,
+      ...listCountColumns(COUNT_CONDITIONS),
     ])
     .setParameters({ periodStarts })
     .groupBy('"locationId", "periodIndex"')
     .getRawMany();
+}
+
+export function loadTaskCounters(
+  database: EntityManager,
+  locations: LocationEntity[],
+  now: Date,
+): Promise<TaskCounters> {
+  const query = createTaskQuery(database, locations, now)
+    .andWhere(UNRESOLVED_TASK_CONDITION)
+    .andWhere(`task.due_date <= local_day.today + ${UPCOMING_DAYS}`);
+  const { overdue, due_today: dueToday, upcoming } = TASK_GROUP_CONDITIONS;
+  return countRows(query, { overdue, dueToday, upcoming });
 }
 
 export function listMostMissedTemplates(

@@ -1,12 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import {
-  createTaskCounters,
   DASHBOARD_WINDOW_DAYS,
   getCompliancePercent,
   getReferenceDate,
   listWindowPeriods,
   sumComplianceCounts,
-  UPCOMING_DAYS,
   type Dashboard,
   type DashboardQuery,
 } from '@sidetowel/shared';
@@ -18,15 +16,12 @@ import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TemplateEntity } from '../templates/entities/template.entity';
 import { countDocuments } from './count-documents.sql';
-import { countTasksByPeriod } from './count-tasks.sql';
+import { countTasksByPeriod, loadTaskCounters } from './count-tasks.sql';
 import { sumCountsByLocation, sumCountsByPeriod } from './summarize-counts';
 
 const MAX_READINGS = 3;
 
 const DAILY_PERIODS = listWindowPeriods(DASHBOARD_WINDOW_DAYS);
-
-/** The upcoming days follow the window, so that one index scan gives every figure. */
-const PERIODS = [...DAILY_PERIODS, { fromDayOffset: 1, toDayOffset: UPCOMING_DAYS }];
 
 @Injectable()
 export class DashboardService {
@@ -41,26 +36,27 @@ export class DashboardService {
     const now = this.clock.now();
     const locations = await this.scope.listLocations(actor, locationId);
     const rankedLocations = [...locations, ...(await this.listOtherLocations(actor, locationId))];
-    const [allRows, documentCounts, outOfRangeReadings, hasActiveTemplate] = await Promise.all([
-      countTasksByPeriod(this.database, rankedLocations, now, PERIODS),
-      countDocuments(this.database, actor, locations, now),
-      this.readings.listOutOfRangeReadings(locations, now, DASHBOARD_WINDOW_DAYS, MAX_READINGS),
-      this.hasActiveTemplate(actor, locationId),
-    ]);
+    const [allRows, taskCounters, documentCounts, outOfRangeReadings, hasActiveTemplate] =
+      await Promise.all([
+        countTasksByPeriod(this.database, rankedLocations, now, DAILY_PERIODS),
+        loadTaskCounters(this.database, locations, now),
+        countDocuments(this.database, actor, locations, now),
+        this.readings.listOutOfRangeReadings(locations, now, DASHBOARD_WINDOW_DAYS, MAX_READINGS),
+        this.hasActiveTemplate(actor, locationId),
+      ]);
 
     const rows = allRows.filter(row => !locationId || row.locationId === locationId);
-    const windowRows = allRows.filter(row => row.periodIndex < DAILY_PERIODS.length);
     const dailyCounts = sumCountsByPeriod(rows, DAILY_PERIODS);
     const counts = sumComplianceCounts(dailyCounts);
     return {
-      ...createTaskCounters(name => rows.reduce((sum, row) => sum + row[name], 0)),
+      ...taskCounters,
       ...documentCounts,
       today: getReferenceDate(locations, now),
       hasTasks: hasActiveTemplate || rows.length > 0,
       compliancePercent: getCompliancePercent(counts),
       counts,
       dailyCounts,
-      locations: sumCountsByLocation(windowRows, rankedLocations).map(location => ({
+      locations: sumCountsByLocation(allRows, rankedLocations).map(location => ({
         id: location.id,
         name: location.name,
         counts: location.counts,

@@ -14,13 +14,12 @@ const UPSERT_TASKS_SQL = `
   SELECT $1, $2, $3::integer, ARRAY[$3::integer], $4, $5,
          location_id, equipment_id, assignee_id, due_date, time_zone,
          opens_at, opens_at, due_at, overdue_at, missed_at
-  FROM unnest(
-    $6::uuid[], $7::uuid[], $8::uuid[], $9::date[], $10::text[],
-    $11::timestamptz[], $12::timestamptz[], $13::timestamptz[], $14::timestamptz[]
-  ) AS planned (
-    location_id, equipment_id, assignee_id, due_date, time_zone,
-    opens_at, due_at, overdue_at, missed_at
-  )
+  FROM unnest($6::uuid[], $7::uuid[], $8::uuid[], $9::date[], $10::integer[])
+    AS planned (location_id, equipment_id, assignee_id, due_date, timing_number)
+  JOIN unnest(
+    $11::text[], $12::timestamptz[], $13::timestamptz[], $14::timestamptz[], $15::timestamptz[]
+  ) WITH ORDINALITY AS timing (time_zone, opens_at, due_at, overdue_at, missed_at, timing_number)
+    USING (timing_number)
   ON CONFLICT (template_id, due_date, location_id, equipment_id) DO UPDATE SET
     hidden = FALSE,
     template_version = excluded.template_version,
@@ -50,6 +49,9 @@ export async function writePlans(
 ): Promise<void> {
   if (plans.length === 0) return;
   const tasks = plans.flatMap(plan => plan.scheduledTasks);
+  // A time zone's tasks of one day share a timing. Each is sent once, as timestamps are slow to encode.
+  const timings = [...new Set(tasks.map(task => task.timing))];
+  const timingNumbers = new Map(timings.map((timing, index) => [timing, index + 1]));
   await transaction.query(UPSERT_TASKS_SQL, [
     template.orgId,
     template.id,
@@ -57,7 +59,8 @@ export async function writePlans(
     template.category,
     template.defaultRole,
     ...TASK_PROPERTIES.map(property => tasks.map(task => task[property])),
-    ...TIMING_PROPERTIES.map(property => tasks.map(task => task.timing[property])),
+    tasks.map(task => timingNumbers.get(task.timing)),
+    ...TIMING_PROPERTIES.map(property => timings.map(timing => timing[property])),
   ]);
   await transaction.query(HIDE_TASKS_SQL, [plans.flatMap(plan => plan.hiddenTaskIds)]);
   await transaction.upsert(

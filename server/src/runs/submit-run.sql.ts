@@ -6,6 +6,7 @@ import {
   type TemplateItem,
 } from '@sidetowel/shared';
 import type { EntityManager } from 'typeorm';
+import { prepareStatement } from '../database/prepared-statement';
 import type { TaskEntity } from '../tasks/entities/task.entity';
 
 export type SubmissionTask = Pick<
@@ -24,12 +25,14 @@ const FIND_TASK_SQL = `
           WHERE template_id = task.template_id AND version = $2 AND $2 = ANY(task.template_versions))
   FROM tasks task WHERE task.id = $1`;
 
+const executeFindTask = prepareStatement<SubmissionTask>('find_submission_task', FIND_TASK_SQL);
+
 export async function findSubmissionTask(
   database: EntityManager,
   taskId: string,
   templateVersion: number,
 ): Promise<SubmissionTask | undefined> {
-  const [task] = await database.query<SubmissionTask[]>(FIND_TASK_SQL, [taskId, templateVersion]);
+  const [task] = await executeFindTask(database, [taskId, templateVersion]);
   return task;
 }
 
@@ -61,13 +64,15 @@ const INSERT_RUN_SQL = `
   )
   SELECT outcome FROM run`;
 
+const executeInsertRun = prepareStatement<{ outcome: RunOutcome }>('insert_run', INSERT_RUN_SQL);
+
 /** Returns the stored outcome, or undefined when a run with this id already exists. */
 export async function insertRun(
   database: EntityManager,
   run: Run,
   timeZone: string,
 ): Promise<RunOutcome | undefined> {
-  const [inserted] = await database.query<{ outcome: RunOutcome }[]>(INSERT_RUN_SQL, [
+  const [inserted] = await executeInsertRun(database, [
     run.id,
     run.taskId,
     run.templateVersion,

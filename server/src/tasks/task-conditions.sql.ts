@@ -13,13 +13,14 @@ import { TaskEntity } from './entities/task.entity';
 // The SQL form of getTaskStatus, getTaskGroup and isCurrentTask, for a query that createTaskQuery
 // started. A task is missed two local days after its due date, so the bound on `due_date` excludes
 // nothing, even after a time zone change; it lets the index skip older tasks.
-const UNRESOLVED = 'task.completed_at IS NULL AND task.due_date >= local_day.today - 3';
-const PENDING = `${UNRESOLVED} AND task.overdue_at > :now`;
+export const UNRESOLVED_TASK_CONDITION =
+  'task.completed_at IS NULL AND task.due_date >= local_day.today - 3';
+const PENDING = `${UNRESOLVED_TASK_CONDITION} AND task.overdue_at > :now`;
 
 export const TASK_STATUS_CONDITIONS: Record<TaskStatus, string> = {
   pending: PENDING,
   done: 'task.completed_at IS NOT NULL',
-  overdue: `${UNRESOLVED} AND task.overdue_at <= :now AND task.missed_at > :now`,
+  overdue: `${UNRESOLVED_TASK_CONDITION} AND task.overdue_at <= :now AND task.missed_at > :now`,
   missed: 'task.completed_at IS NULL AND task.missed_at <= :now',
 };
 

@@ -1,6 +1,6 @@
 import { ConflictException, Injectable } from '@nestjs/common';
 import {
-  TASK_GROUPS,
+  TASK_EQUALITY_FILTERS,
   type AssignTaskInput,
   type Page,
   type Task,
@@ -13,6 +13,7 @@ import { EntityManager, type SelectQueryBuilder } from 'typeorm';
 import { Clock } from '../common/clock';
 import { RecordNotFoundException } from '../common/exceptions';
 import { fetchPage } from '../common/pagination';
+import { countRows } from '../database/count-rows.sql';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TemplateVersionEntity } from '../templates/entities/template-version.entity';
@@ -27,8 +28,6 @@ import {
   TASK_GROUP_CONDITIONS,
   TASK_STATUS_CONDITIONS,
 } from './task-conditions.sql';
-
-const EQUALITY_FILTERS = ['templateId', 'equipmentId', 'assigneeId', 'category'] as const;
 
 /** True when neither a location nor a range around each location's today narrows the list. */
 function isUnbounded({ locationId, current, group, status, fromDayOffset }: TaskFilters): boolean {
@@ -66,11 +65,7 @@ export class TasksService {
 
   async countTasks(actor: Actor, filters: TaskFilters): Promise<TaskGroupCounts> {
     const query = await this.createFilteredQuery(actor, filters, this.clock.now());
-    const columns = TASK_GROUPS.map(
-      group => `COUNT(*) FILTER (WHERE ${TASK_GROUP_CONDITIONS[group]}) AS ${group}`,
-    );
-    // An aggregate without GROUP BY always returns one row.
-    return (await query.select(columns).getRawOne()) as TaskGroupCounts;
+    return countRows(query, TASK_GROUP_CONDITIONS);
   }
 
   async getTask(actor: Actor, id: string): Promise<TaskDetail> {
@@ -103,7 +98,7 @@ export class TasksService {
   ): Promise<SelectQueryBuilder<TaskEntity>> {
     const locations = await this.scope.listLocations(actor, filters.locationId);
     const query = createTaskQuery(this.database, locations, now).setParameters(filters);
-    for (const name of EQUALITY_FILTERS) {
+    for (const name of TASK_EQUALITY_FILTERS) {
       if (filters[name]) query.andWhere(`task.${name} = :${name}`);
     }
     if (filters.from) query.andWhere('task.dueDate >= :from');

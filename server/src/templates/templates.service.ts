@@ -26,6 +26,7 @@ import { ScopeService } from '../scope/scope.service';
 import { findMember } from '../users/find-member';
 import { TemplateVersionEntity } from './entities/template-version.entity';
 import { TemplateEntity } from './entities/template.entity';
+import { loadTemplates } from './load-templates.sql';
 import { resolveRecurrence } from './resolve-recurrence';
 
 /** A template before its item ids, start date and equipment locations are filled in. */
@@ -76,7 +77,7 @@ export class TemplatesService {
       'template',
       filters.locationId,
     );
-    return fetchPage(query, filters, { by: ['title'] });
+    return fetchPage(query, filters, { by: ['title'] }, loadTemplates);
   }
 
   getTemplate(actor: Actor, id: string): Promise<Template> {

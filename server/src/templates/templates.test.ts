@@ -7,6 +7,7 @@ import {
   createOwner,
   createTask,
   createTemplate,
+  listAll,
   submitRun,
   updateTemplate,
 } from '../../../test/support/factories';
@@ -212,4 +213,16 @@ describe('an id made by the client', () => {
   test('is ignored in an edit', async () => {
     expect((await patchTemplate({ id: randomUUID() })).body.id).toBe(template.id);
   });
+});
+
+test('each listed template has its own locations, whether or not they equal the previous ones', async () => {
+  const { owner: account, location } = await createOrganization(server);
+  const one = [location.id];
+  const both = [location.id, (await createLocation(account)).id];
+  const expectedLists = [one, one, one, both, both, one];
+  for (const [index, locationIds] of expectedLists.entries())
+    await createTemplate(account, locationIds, { title: `Check ${index}` });
+
+  const templates = await listAll(account, '/templates', { limit: 4 });
+  expect(templates.map(({ locationIds }) => locationIds)).toEqual(expectedLists);
 });

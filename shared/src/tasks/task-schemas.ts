@@ -33,6 +33,14 @@ export const taskFiltersSchema = z
   .partial();
 export type TaskFilters = z.output<typeof taskFiltersSchema>;
 
+/** The filters that match the task property of the same name. `locationId` is applied as a scope. */
+export const TASK_EQUALITY_FILTERS = [
+  'templateId',
+  'equipmentId',
+  'assigneeId',
+  'category',
+] as const;
+
 export const taskListQuerySchema = taskFiltersSchema.extend({
   ...pageQuerySchema.shape,
   /** The direction of the sort by due time. */
