@@ -116,7 +116,7 @@ export function ComplianceSummaryCard({
         onPress={() => openTasks(filters)}
         className="pb-1 active:opacity-70"
       >
-        <View className="flex-row items-center justify-between">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Typography variant="figure">{formatPercent(compliancePercent)}</Typography>
           {hasPrevious && compliancePercent !== null && (
             <TrendBadge pointChange={compliancePercent - previousPercent} />

@@ -1,10 +1,7 @@
 import { canManage, formatDate } from '@sidetowel/shared';
 import { ActionButton } from '../../components/ActionButton';
-import { Badge } from '../../components/Badge';
 import { PlusIcon } from '../../components/icons';
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
-import { ListRow } from '../../components/lists/ListRow';
-import { RowGroup } from '../../components/lists/RowGroup';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useUser } from '../../hooks/useUser';
@@ -13,6 +10,7 @@ import { useDeleteEquipmentMutation } from '../../store/endpoints/equipment';
 import { DeleteRecordButton } from '../facility/DeleteRecordButton';
 import { FilesSection, NotesSection } from '../facility/record-sections';
 import { RecordDetailScreen } from '../facility/RecordDetailScreen';
+import { RecordSummaryCard } from '../facility/RecordSummaryCard';
 import { getEquipmentIcon } from './equipment-types';
 import { MaintenancePlan } from './MaintenancePlan';
 import { MaintenanceTasks } from './MaintenanceTasks';
@@ -66,17 +64,16 @@ export function EquipmentDetailScreen() {
         </>
       }
     >
-      <RowGroup>
-        <ListRow
-          icon={getEquipmentIcon(type)}
-          tone={retired ? 'neutral' : 'brand'}
-          title={type}
-          subtitle={installDate ? `Installed ${formatDate(installDate, 'withYear')}` : undefined}
-          trailing={
-            <Badge label={retired ? 'Retired' : 'In service'} tone={retired ? 'neutral' : 'safe'} />
-          }
-        />
-      </RowGroup>
+      <RecordSummaryCard
+        icon={getEquipmentIcon(type)}
+        tone={retired ? 'neutral' : 'safe'}
+        label="Type"
+        statusLabel={retired ? 'Retired' : 'In service'}
+        value={type}
+        caption={
+          installDate ? `Installed ${formatDate(installDate, 'withYear')}` : 'No install date'
+        }
+      />
       {!retired && <MaintenancePlan equipment={equipment} />}
       <MaintenanceTasks equipment={equipment} />
       <NotesSection notes={equipment.notes} />

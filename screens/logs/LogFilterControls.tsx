@@ -47,7 +47,7 @@ export function LogFilterControls({ filters, today, onChange }: LogFilterControl
         {archivedLocationOptions.length > 0 && (
           <FilterChip
             title="Archived location"
-            anyLabel="Not archived"
+            anyLabel="Archived locations"
             icon={ArchiveIcon}
             options={archivedLocationOptions}
             value={filters.locationId}

@@ -20,7 +20,7 @@ import {
 } from './chart-geometry';
 
 const CHART_HEIGHT = 180;
-const AXIS_WIDTH = 44;
+const AXIS_WIDTH = 48;
 const AXIS_LABEL_GAP = 6;
 const POINT_RADIUS = 3;
 const OUT_OF_RANGE_RADIUS = 4.5;

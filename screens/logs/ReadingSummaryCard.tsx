@@ -21,7 +21,7 @@ function ReadingStatistics({ values }: { values: number[] }) {
     Highest: Math.max(...values),
   };
   return (
-    <View className="flex-row flex-wrap justify-around gap-3 rounded-input bg-linen py-2.5">
+    <View className="flex-row flex-wrap justify-evenly gap-2 rounded-input bg-linen py-2.5">
       {Object.entries(statistics).map(([label, fahrenheit]) => (
         <View key={label} accessible className="items-center">
           <Typography variant="caption" color="steel">
