@@ -1,13 +1,13 @@
-import type { CreateTemplateInput, Template, UpdateTemplateInput } from '@sidetowel/shared';
+import type { CreateTemplateRequest, Template, UpdateTemplateInput } from '@sidetowel/shared';
 import type { ApiRequest } from '../../services/api-client';
 import { API_PATHS } from '../../services/api-paths';
 import { api } from '../api';
 
-/** An update if it has an `id`, otherwise a new template. */
-export type TemplateWrite = CreateTemplateInput | (UpdateTemplateInput & { id: string });
+/** An update if it has a `version`, otherwise a new template. */
+export type TemplateWrite = CreateTemplateRequest | (UpdateTemplateInput & { id: string });
 
 function toWriteRequest(write: TemplateWrite): ApiRequest {
-  if (!('id' in write)) return { method: 'POST', url: API_PATHS.templates, data: write };
+  if (!('version' in write)) return { method: 'POST', url: API_PATHS.templates, data: write };
   const { id, ...data } = write;
   return { method: 'PATCH', url: API_PATHS.template(id), data };
 }

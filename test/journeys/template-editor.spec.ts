@@ -49,6 +49,19 @@ async function saveTemplate(app) {
   return expectSavedTemplate(app);
 }
 
+/** Saves once. The server stores the write, and its response never reaches the app. */
+async function saveWithLostResponse(app) {
+  const isTemplateUrl = url => url.pathname.startsWith('/templates');
+  await app.page.route(isTemplateUrl, async route => {
+    if (route.request().method() === 'GET') return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await app.press('Save template');
+  await expect(app.getText('This needs a connection')).toBeVisible();
+  await app.page.unrouteAll({ behavior: 'wait' });
+}
+
 test('acceptance check 2, template creates tasks', async ({ app, page }) => {
   await page.setViewportSize({ width: 390, height: 1600 });
   await openEditor(app);
@@ -170,6 +183,40 @@ test('a conflicting save keeps what was typed, then adds it to the other edit', 
     title: 'Morning cooler temp',
     dueTime: '15:00',
   });
+});
+
+test('saving again after a lost response leaves one template, as last typed', async ({ app }) => {
+  await openEditor(app);
+  await enterCoolerTemplate(app);
+  await saveWithLostResponse(app);
+  await app.getField('Title').fill('Morning cooler temp');
+  await saveTemplate(app);
+
+  const tasks = await listAll(owner, '/tasks');
+  expect(tasks.map(task => task.title)).toEqual(Array(14).fill('Morning cooler temp'));
+});
+
+test('saving a duplicate again after a lost response makes one copy', async ({ app }) => {
+  await createTemplate(owner, [location.id]);
+  await openEditor(app, `Actions for ${TITLE}`);
+  await app.press('Duplicate');
+  await saveWithLostResponse(app);
+  await app.press('Save template');
+
+  await expect(app.getButton('Add template')).toBeVisible();
+  expect(await listAll(owner, '/templates')).toMatchObject([
+    { title: TITLE, version: 1 },
+    { title: `${TITLE} (copy)`, version: 1 },
+  ]);
+});
+
+test('saving an edit again after a lost response reports no conflict', async ({ app }) => {
+  await createTemplate(owner, [location.id]);
+  await openEditor(app, TITLE);
+  await app.getField('Title').fill('Morning cooler temp ');
+  await saveWithLostResponse(app);
+
+  expect(await saveTemplate(app)).toMatchObject({ title: 'Morning cooler temp', version: 2 });
 });
 
 test('offline, a template opens and an edit waits in the form', async ({ app, context }) => {

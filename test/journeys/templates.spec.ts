@@ -78,6 +78,25 @@ test('retrying after a lost response adds each starter once', async ({ app, page
   expect(await listAll(owner, '/templates')).toHaveLength(5);
 });
 
+test('a starter that is stored during its retry is added once', async ({ app, page, server }) => {
+  await openTemplates(app);
+  await app.openRow('Starter templates');
+  const bodies = [];
+  await page.route(`${server.url}/templates`, async route => {
+    bodies.push(route.request().postDataJSON());
+    if (bodies.length === 1) return route.abort();
+    if (bodies.length === 2) await owner.post('/templates', bodies[0]);
+    await route.continue();
+  });
+  await app.press('Add 5 templates');
+  await expect(app.getText('This needs a connection')).toBeVisible();
+  await app.press('Add 5 templates');
+  await app.press('Add 4 templates');
+
+  await expect(app.getButton('Add template')).toBeVisible();
+  expect(await listAll(owner, '/templates')).toHaveLength(5);
+});
+
 test('a new location takes on the chosen templates and opens its dashboard', async ({ app }) => {
   await createTemplate(owner, [location.id]);
   await createTemplate(owner, [location.id], { title: 'Patio closing' });

@@ -28,6 +28,11 @@ export function pickTemplateChanges(
   return hasNewAssignee ? { ...changes, defaultAssigneeId, defaultRole } : changes;
 }
 
+/** True when saving `fields` would change `stored`. */
+export function hasChanges(stored: TemplateFields, fields: Partial<TemplateFields>): boolean {
+  return Object.keys(pickChangedFields(stored, fields)).length > 0;
+}
+
 function listLabels(changes: Partial<TemplateFields>): string[] {
   return [...new Set(Object.keys(changes).map(name => FIELD_LABELS[name as FieldName]))];
 }

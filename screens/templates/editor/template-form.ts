@@ -117,9 +117,9 @@ export function toTemplateFields(values: TemplateValues): TemplateFields {
   const { title, category, instructions, items, dueTime, opensHoursBefore, equipmentIds } = values;
   const defaultRole = ROLES.find(role => role === values.assignee) ?? null;
   return {
-    title,
+    title: title.trim(),
     category,
-    instructions,
+    instructions: instructions.trim(),
     items,
     recurrence: toRecurrence(values.recurrence),
     dueTime,

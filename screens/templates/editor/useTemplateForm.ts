@@ -1,64 +1,23 @@
 import { createTemplateSchema, type Template } from '@sidetowel/shared';
 import { useEffect } from 'react';
 import { useApiForm, type ApiForm } from '../../../hooks/useApiForm';
-import { useFeedback } from '../../../hooks/useFeedback';
 import { useSavedHandler } from '../../../hooks/useSavedHandler';
-import { toApiError } from '../../../services/api-error';
-import {
-  useLazyGetTemplateQuery,
-  useSaveTemplateMutation,
-} from '../../../store/endpoints/templates';
-import { describeConflict, pickTemplateChanges } from './template-changes';
-import {
-  findCrossFieldErrors,
-  toTemplateFields,
-  toTemplateValues,
-  type TemplateValues,
-} from './template-form';
-
-/** Saves the changed fields only. After a 409 it asks whether to apply them to the newer version. */
-function useSaveChanges() {
-  const { askConfirmation } = useFeedback();
-  const [saveTemplate] = useSaveTemplateMutation();
-  const [fetchTemplate] = useLazyGetTemplateQuery();
-
-  return async function saveChanges(id: string, base: TemplateValues, edited: TemplateValues) {
-    const baseFields = toTemplateFields(base);
-    const changes = pickTemplateChanges(baseFields, toTemplateFields(edited));
-    if (Object.keys(changes).length === 0) return;
-
-    try {
-      await saveTemplate({ id, version: base.version, ...changes }).unwrap();
-    } catch (error) {
-      if (toApiError(error).status !== 409) throw error;
-      const latest = await fetchTemplate(id).unwrap();
-      const latestFields = toTemplateFields(toTemplateValues(latest, latest.recurrence.startDate));
-      const isConfirmed = await askConfirmation({
-        title: 'Someone else changed this template',
-        message: describeConflict(changes, pickTemplateChanges(baseFields, latestFields)),
-        confirmLabel: 'Save my changes',
-        cancelLabel: 'Keep editing',
-      });
-      if (!isConfirmed) throw error;
-      await saveTemplate({ id, version: latest.version, ...changes }).unwrap();
-    }
-  };
-}
+import { findCrossFieldErrors, toTemplateFields, type TemplateValues } from './template-form';
+import { useTemplateWrites } from './useTemplateWrites';
 
 /** `template` is the stored template under edit, or undefined for a new one. */
 export function useTemplateForm(initialValues: TemplateValues, template: Template | undefined) {
-  const [saveTemplate] = useSaveTemplateMutation();
-  const saveChanges = useSaveChanges();
+  const { createTemplate, updateTemplate } = useTemplateWrites();
 
   const form: ApiForm<TemplateValues> = useApiForm({
     initialValues,
     schema: createTemplateSchema,
     toInput: toTemplateFields,
     findExtraErrors: findCrossFieldErrors,
-    async save(input) {
-      if (template) await saveChanges(template.id, form.initialValues, form.values);
-      else await saveTemplate(input).unwrap();
-    },
+    save: () =>
+      template
+        ? updateTemplate(template.id, form.initialValues, form.values)
+        : createTemplate(form.values),
     onSaved: useSavedHandler('Template saved'),
   });
 

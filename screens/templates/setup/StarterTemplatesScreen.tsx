@@ -11,6 +11,7 @@ import { filterByIds, getEarliestToday } from '../template-locations';
 import { TemplatesLoader } from './TemplatesLoader';
 import { OfferForm } from './OfferForm';
 import { listStarterOffers, toStarterWrite } from './template-offers';
+import { useNewTemplateIds } from './useNewTemplateIds';
 import { useOfferForm } from './useOfferForm';
 
 const TITLE = 'Starter templates';
@@ -19,6 +20,7 @@ function StarterForm({ templates, query }: { templates: Template[]; query: Query
   const navigation = useAppNavigation();
   const now = useNow();
   const { locations, selectedLocation } = useLocations();
+  const getNewTemplateId = useNewTemplateIds();
   const essentialStarters = listStarterTemplates(getEarliestToday(locations, now)).filter(
     starter => starter.isEssential,
   );
@@ -34,7 +36,10 @@ function StarterForm({ templates, query }: { templates: Template[]; query: Query
       selectedIds: templates.length === 0 ? essentialStarters.map(({ id }) => id) : [],
     },
     listOffers,
-    toWrite: toStarterWrite,
+    toWrite: (offer, defersLateTasks, currentTemplates) => ({
+      ...toStarterWrite(offer, defersLateTasks),
+      id: getNewTemplateId(offer.id, currentTemplates),
+    }),
     closeForm: navigation.goBack,
   });
   const { locationIds } = form.values;

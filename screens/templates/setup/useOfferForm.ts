@@ -21,7 +21,7 @@ export type OfferValues = z.output<typeof offerValuesSchema>;
 interface OfferFormOptions<Offer> {
   initialValues: Omit<OfferValues, 'defersLateTasks'>;
   listOffers(templates: Template[], locationIds: string[]): Offer[];
-  toWrite(offer: Offer, defersLateTasks: boolean): TemplateWrite;
+  toWrite(offer: Offer, defersLateTasks: boolean, templates: Template[]): TemplateWrite;
   closeForm(): void;
 }
 
@@ -41,9 +41,10 @@ export function useOfferForm<Offer extends TemplateOffer>({
     schema: offerValuesSchema,
     async save({ locationIds, selectedIds, defersLateTasks }) {
       // A fresh list keeps a retry from adding again what an interrupted save has already added.
-      const offers = listOffers(await fetchTemplates().unwrap(), locationIds);
+      const templates = await fetchTemplates().unwrap();
+      const offers = listOffers(templates, locationIds);
       const writes = filterSelectedOffers(offers, selectedIds).map(offer =>
-        toWrite(offer, defersLateTasks),
+        toWrite(offer, defersLateTasks, templates),
       );
       await saveTemplates(writes).unwrap();
       return writes.length;
