@@ -6,8 +6,8 @@ import { PaperclipIcon, RefrigeratorIcon, ScrollTextIcon } from '../../component
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { joinDetails } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useAppNavigation, useRouteParams } from '../../hooks/useNavigation';
+import { useSavedHandler } from '../../hooks/useSavedHandler';
 import {
   useDeleteLocationMutation,
   usePreviewLocationDeletionQuery,
@@ -64,10 +64,12 @@ function OrphanedRecordsNotice({ preview }: { preview: LocationDeletionPreview }
 
 export function DeleteLocationScreen() {
   const navigation = useAppNavigation();
-  const { showToast } = useFeedback();
   const { locationId, name } = useRouteParams<'DeleteLocation'>();
   const query = usePreviewLocationDeletionQuery(locationId);
   const [deleteLocation] = useDeleteLocationMutation();
+  const handleDeleted = useSavedHandler<void>('Location deleted', () =>
+    navigation.popTo('Locations'),
+  );
 
   // After a failed refresh, cached counts could understate what is deleted.
   if (!query.currentData || query.isError) {
@@ -79,10 +81,7 @@ export function DeleteLocationScreen() {
       name={name}
       consequences={listConsequences(query.currentData)}
       onConfirm={input => deleteLocation({ id: locationId, ...input }).unwrap()}
-      onDeleted={() => {
-        showToast('Location deleted');
-        navigation.popTo('Locations');
-      }}
+      onDeleted={handleDeleted}
     >
       <OrphanedRecordsNotice preview={query.currentData} />
     </ConfirmNameScreen>

@@ -171,6 +171,25 @@ test('deleting the selected location selects the remaining one', async ({ app })
   await expectDashboard(app, 'Airport');
 });
 
+test('a deletion that ends after its screen was left replaces no other screen', async ({
+  app,
+  page,
+  server,
+}) => {
+  await createLocation(owner, { name: 'Airport' });
+  await openLocations(app);
+  await openDowntownDeletion(app);
+  const pendingRoutes = [];
+  await page.route(`${server.url}/locations/${downtown.id}`, route => pendingRoutes.push(route));
+  await confirmDeletion(app, 'Downtown');
+  await app.press('Back');
+  await app.press('Back');
+  await app.openTab('Dashboard');
+  await pendingRoutes[0].continue();
+
+  await expectDashboard(app, 'Airport');
+});
+
 test('deleting the last location returns to the first-location form', async ({ app }) => {
   await openLocations(app);
   await openDowntownDeletion(app);
