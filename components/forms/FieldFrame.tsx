@@ -1,8 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
-import { Icon } from '../Icon';
-import { ChevronDownIcon, type LucideIcon } from '../icons';
+import { View } from 'react-native';
+import type { LucideIcon } from '../icons';
 import { ErrorText } from '../Notice';
 import { Typography } from '../Typography';
 
@@ -51,40 +50,5 @@ export function FieldFrame({
         </Typography>
       ) : null}
     </View>
-  );
-}
-
-interface PickerFieldProps extends FieldProps {
-  valueText: string | undefined;
-  placeholder?: string;
-  onPress(): void;
-}
-
-/** A field whose value is chosen in a sheet or a picker. */
-export function PickerField({
-  valueText,
-  placeholder = 'Choose',
-  onPress,
-  ...fieldProps
-}: PickerFieldProps) {
-  const { label, icon } = fieldProps;
-  return (
-    <FieldFrame {...fieldProps}>
-      <Pressable
-        role="button"
-        aria-label={`${label}: ${valueText ?? placeholder}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          onPress();
-        }}
-        className="min-h-target flex-1 flex-row items-center gap-2.5 px-4 py-3 active:bg-flour"
-      >
-        {icon && <Icon icon={icon} color="steel" />}
-        <Typography color={valueText ? 'iron' : 'steel'} className="flex-1">
-          {valueText ?? placeholder}
-        </Typography>
-        {!fieldProps.accessory && <Icon icon={ChevronDownIcon} color="steel" />}
-      </Pressable>
-    </FieldFrame>
   );
 }

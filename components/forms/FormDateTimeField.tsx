@@ -5,14 +5,13 @@ import { useServices } from '../../hooks/useServices';
 import type { DateTimePickerProps } from '../../services/device';
 import { IconButton } from '../IconButton';
 import { CalendarIcon, ClockIcon, XIcon } from '../icons';
-import { PickerField, type FieldProps } from './FieldFrame';
+import { PickerField, type PickerProps } from './PickerField';
 
 interface FormDateTimeFieldProps
-  extends FieldProps, Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
+  extends PickerProps, Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
   name: string;
   /** Where the picker starts while the field is empty, such as the location's today. */
   defaultValue: string;
-  placeholder?: string;
   isClearable?: boolean;
 }
 

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useFormField } from '../../hooks/useFormField';
 import { MultiOptionSheet } from '../sheets/MultiOptionSheet';
 import { OptionSheet, type Option } from '../sheets/OptionSheet';
-import { PickerField, type FieldProps } from './FieldFrame';
+import { PickerField, type PickerProps } from './PickerField';
 
-interface FormSelectFieldProps<Value> extends FieldProps {
+interface FormSelectFieldProps<Value> extends PickerProps {
   name: string;
   options: Option<Value>[];
-  placeholder?: string;
 }
 
 const MAX_LISTED_LABELS = 3;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PickerField } from '../../components/forms/FieldFrame';
+import { PickerField } from '../../components/forms/PickerField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { EllipsisIcon, type LucideIcon } from '../../components/icons';
 import { OptionSheet } from '../../components/sheets/OptionSheet';

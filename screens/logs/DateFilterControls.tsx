@@ -2,7 +2,7 @@ import { addDays, formatDate, type CalendarDate, type LogFilters } from '@sideto
 import { useState } from 'react';
 import { View } from 'react-native';
 import { FilterChip } from '../../components/FilterChip';
-import { PickerField } from '../../components/forms/FieldFrame';
+import { PickerField } from '../../components/forms/PickerField';
 import { useServices } from '../../hooks/useServices';
 
 type DateFilters = Pick<LogFilters, 'lastDays' | 'from' | 'to'>;

@@ -18,8 +18,8 @@ export function TemperatureUnitCard() {
   const selectedUnit = isLoading ? originalArgs?.tempUnit : savedUnit;
 
   return (
-    <Card className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <Card className="flex-row flex-wrap items-center gap-2">
+      <View className="grow">
         <Typography variant="bodyStrong">Temperature unit</Typography>
         <Typography variant="caption" color="steel">
           You see {UNIT_NAMES[savedUnit]}

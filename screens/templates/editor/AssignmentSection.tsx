@@ -5,6 +5,7 @@ import {
   type Equipment,
   type Location,
 } from '@sidetowel/shared';
+import { FormMultiSelectField, FormSelectField } from '../../../components/forms/FormSelectField';
 import { RefrigeratorIcon, UserIcon, UsersIcon } from '../../../components/icons';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -13,8 +14,7 @@ import { ANY_ROLE_LABELS } from '../../../components/tasks/task-text';
 import { useFormField } from '../../../hooks/useFormField';
 import { useLocations } from '../../../hooks/useLocations';
 import { useListMembersQuery } from '../../../store/endpoints/members';
-import { LocationsRow } from '../fields/LocationsRow';
-import { MultiSelectRow, SelectRow } from '../fields/SelectRow';
+import { LocationsRow } from '../LocationsRow';
 import { filterByIds } from '../template-locations';
 import { summarizeLocations, summarizeNames } from '../template-text';
 
@@ -35,7 +35,8 @@ function EquipmentRow({ equipment, taskLocations }: AssignmentSectionProps) {
   const names = filterByIds(equipment, equipmentIds).map(piece => piece.name);
   const emptyText = equipmentIds.length > 0 ? 'Linked equipment' : 'No equipment';
   return (
-    <MultiSelectRow
+    <FormMultiSelectField
+      variant="row"
       name="equipmentIds"
       label="Equipment"
       icon={RefrigeratorIcon}
@@ -77,7 +78,8 @@ function AssigneeRow({ taskLocations }: Pick<AssignmentSectionProps, 'taskLocati
   );
 
   return (
-    <SelectRow
+    <FormSelectField
+      variant="row"
       name="assignee"
       label="Assigned to"
       icon={UserIcon}

@@ -34,7 +34,7 @@ export function DraftSheet({ title, hasChanges, onClose, footer, children }: Dra
           <Typography role="alert" variant="bodyStrong" className="text-center">
             Discard what you entered here?
           </Typography>
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-3">
             <ActionButton
               label="Keep editing"
               variant="secondary"
@@ -50,7 +50,7 @@ export function DraftSheet({ title, hasChanges, onClose, footer, children }: Dra
           </View>
         </>
       ) : (
-        <View className="flex-row gap-3">{footer}</View>
+        <View className="flex-row flex-wrap gap-3">{footer}</View>
       )}
     </Sheet>
   );

@@ -78,7 +78,7 @@ export function ItemSheet({ item, items, onChange, onRemove, onClose }: ItemShee
               <ActionButton
                 label="Add another"
                 variant="secondary"
-                className="shrink"
+                className="grow"
                 onPress={() => submitItem({ addsAnother: true })}
               />
             )}

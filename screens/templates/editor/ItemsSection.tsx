@@ -77,7 +77,7 @@ export function ItemsSection() {
         badge={items.length > 0 ? { label: String(items.length), tone: 'brand' } : undefined}
         action={
           canReorder
-            ? { label: isReordering ? 'Finish reordering' : 'Reorder', onPress: toggleReordering }
+            ? { label: isReordering ? 'Finish' : 'Reorder', onPress: toggleReordering }
             : undefined
         }
       />

@@ -6,15 +6,17 @@ import {
   type SchedulePreview,
   type TimeOfDay,
 } from '@sidetowel/shared';
+import pluralize from 'pluralize';
 import { Typography } from '../../../components/Typography';
 import { useFormField } from '../../../hooks/useFormField';
 import { FooterNotice } from '../FooterNotice';
-import { describePreview, summarizeLocations } from '../template-text';
+import { describePreview } from '../template-text';
 
 function describeLateStart({ locations, skippedLocations }: LateStart, dueTime: TimeOfDay): string {
-  const cause = `${formatTimeOfDay(dueTime)} has passed`;
-  if (skippedLocations.length === 0) return `${cause}, so today’s task starts past due.`;
-  return `${cause} at ${summarizeLocations(locations)}, so today’s task there starts past due. A later start also skips it at ${summarizeLocations(skippedLocations)}.`;
+  if (skippedLocations.length === 0) {
+    return `${formatTimeOfDay(dueTime)} has passed, so today’s task starts past due.`;
+  }
+  return `Today’s task is past due at ${pluralize('location', locations.length, true)}. A later start also skips it at ${pluralize('other', skippedLocations.length, true)}.`;
 }
 
 function LateStartNotice({ lateStart, today }: { lateStart: LateStart; today: CalendarDate }) {
@@ -34,12 +36,10 @@ function LateStartNotice({ lateStart, today }: { lateStart: LateStart; today: Ca
 
 /** Says, above the save button, which tasks saving will make. */
 export function PreviewNote({ preview, today }: { preview: SchedulePreview; today: CalendarDate }) {
+  if (preview.lateStart) return <LateStartNotice lateStart={preview.lateStart} today={today} />;
   return (
-    <>
-      {preview.lateStart && <LateStartNotice lateStart={preview.lateStart} today={today} />}
-      <Typography variant="caption" color="steel" className="text-center">
-        {describePreview(preview, today)}
-      </Typography>
-    </>
+    <Typography variant="caption" color="steel" className="text-center">
+      {describePreview(preview, today)}
+    </Typography>
   );
 }

@@ -10,14 +10,14 @@ import {
 import { useFormikContext } from 'formik';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { FormDateTimeField } from '../../../components/forms/FormDateTimeField';
+import { FormSelectField } from '../../../components/forms/FormSelectField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { FormWeekdaysField } from '../../../components/forms/FormWeekdaysField';
 import { AlarmClockIcon, CalendarIcon, ClockIcon, RepeatIcon } from '../../../components/icons';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { SectionTitle } from '../../../components/SectionTitle';
 import type { Option } from '../../../components/sheets/OptionSheet';
-import { DateTimeRow } from '../fields/DateTimeRow';
-import { SelectRow } from '../fields/SelectRow';
 import { describeOpening } from '../template-text';
 import {
   changeRecurrenceType,
@@ -98,7 +98,8 @@ export function ScheduleSection({ today }: { today: CalendarDate }) {
       )}
       <RowGroup>
         {recurrence.type === 'monthly' && (
-          <SelectRow
+          <FormSelectField
+            variant="row"
             name="recurrence.monthDay"
             label="Day of the month"
             icon={RepeatIcon}
@@ -107,15 +108,18 @@ export function ScheduleSection({ today }: { today: CalendarDate }) {
             options={MONTH_DAY_OPTIONS}
           />
         )}
-        <DateTimeRow
+        <FormDateTimeField
+          variant="row"
           name="dueTime"
           mode="time"
+          defaultValue={initialValues.dueTime}
           label="Due time"
           icon={ClockIcon}
           valueText={`Due ${formatTimeOfDay(values.dueTime)}`}
           hint="In each location’s time zone"
         />
-        <SelectRow
+        <FormSelectField
+          variant="row"
           name="opensHoursBefore"
           label="Opening time"
           icon={AlarmClockIcon}
@@ -123,9 +127,11 @@ export function ScheduleSection({ today }: { today: CalendarDate }) {
           hint="Nobody can fill it in earlier"
           options={listOpeningOptions(values)}
         />
-        <DateTimeRow
+        <FormDateTimeField
+          variant="row"
           name="recurrence.startDate"
           mode="date"
+          defaultValue={today}
           minimumDate={isOneOff ? today : undefined}
           label={isOneOff ? 'Date' : 'Start date'}
           icon={CalendarIcon}

@@ -11,7 +11,7 @@ import { listLocationOffers, toLocationWrite } from './template-offers';
 import { TemplatesLoader } from './TemplatesLoader';
 import { useOfferForm } from './useOfferForm';
 
-const TITLE = 'Use your templates here';
+const TITLE = 'Choose templates';
 
 function ApplyTemplatesForm({ templates, query }: { templates: Template[]; query: QueryResult }) {
   const navigation = useAppNavigation();

@@ -6,11 +6,11 @@ import { Typography } from '../../../components/Typography';
 import { useLocations } from '../../../hooks/useLocations';
 import { useAppNavigation } from '../../../hooks/useNavigation';
 import { useNow } from '../../../hooks/useNow';
-import { LocationsRow } from '../fields/LocationsRow';
+import { LocationsRow } from '../LocationsRow';
 import { filterByIds, getEarliestToday } from '../template-locations';
-import { TemplatesLoader } from './TemplatesLoader';
 import { OfferForm } from './OfferForm';
 import { listStarterOffers, toStarterWrite } from './template-offers';
+import { TemplatesLoader } from './TemplatesLoader';
 import { useNewTemplateIds } from './useNewTemplateIds';
 import { useOfferForm } from './useOfferForm';
 

@@ -1,17 +1,18 @@
-import { listLocationOptions } from '../../../components/forms/location-options';
-import { MapPinIcon } from '../../../components/icons';
-import { useFormField } from '../../../hooks/useFormField';
-import { useLocations } from '../../../hooks/useLocations';
-import { filterByIds } from '../template-locations';
-import { summarizeLocations } from '../template-text';
-import { MultiSelectRow } from './SelectRow';
+import { FormMultiSelectField } from '../../components/forms/FormSelectField';
+import { listLocationOptions } from '../../components/forms/location-options';
+import { MapPinIcon } from '../../components/icons';
+import { useFormField } from '../../hooks/useFormField';
+import { useLocations } from '../../hooks/useLocations';
+import { filterByIds } from './template-locations';
+import { summarizeLocations } from './template-text';
 
 /** Edits the form's `locationIds`. An archived location is listed only while it is selected. */
 export function LocationsRow() {
   const locationIds = useFormField<string[]>('locationIds').value;
   const locations = [...useLocations().locationsById.values()];
   return (
-    <MultiSelectRow
+    <FormMultiSelectField
+      variant="row"
       name="locationIds"
       label="Locations"
       icon={MapPinIcon}
