@@ -10,9 +10,11 @@ import {
 } from '@sidetowel/shared';
 import { fileTypeFromFile } from 'file-type';
 import { EntityManager, IsNull } from 'typeorm';
+import { Clock } from '../common/clock';
 import { InvalidFieldsException } from '../common/exceptions';
 import type { Actor } from '../scope/actor';
-import { AttachmentsService, toAttachment } from './attachments.service';
+import { toAttachment } from './attachment-responses';
+import { AttachmentsService } from './attachments.service';
 import { AttachmentEntity } from './entities/attachment.entity';
 import { FileStore } from './file-store';
 import { processImage } from './process-image';
@@ -23,6 +25,7 @@ export type TemporaryFile = Pick<Express.Multer.File, 'path' | 'size' | 'origina
 export class AttachmentUploadService {
   constructor(
     private readonly database: EntityManager,
+    private readonly clock: Clock,
     private readonly attachments: AttachmentsService,
     private readonly fileStore: FileStore,
   ) {}
@@ -43,15 +46,18 @@ export class AttachmentUploadService {
     if (error) throw new InvalidFieldsException({ file: error });
 
     const id = input.id ?? randomUUID();
-    const storageKey = randomUUID();
+    const storageKey = await this.reserveStorageKey(actor);
     const size = await this.writeFiles(storageKey, file, mime);
-    await this.attachments.insertMissingRows(this.database, actor, [id]);
-    const { affected } = await this.database.update(
-      AttachmentEntity,
-      { id, uploaderId: actor.id, storageKey: IsNull(), deleted: false },
-      { storageKey, mime, size, name: input.name || file.originalname },
-    );
-    if (affected === 0) await this.fileStore.removeFiles(storageKey);
+    await this.database.transaction(async transaction => {
+      await this.attachments.insertMissingRows(transaction, actor, [id]);
+      const { affected } = await transaction.update(
+        AttachmentEntity,
+        { id, uploaderId: actor.id, storageKey: IsNull(), deleted: false },
+        { storageKey, mime, size, name: input.name || file.originalname },
+      );
+      if (affected === 0) await this.fileStore.removeFiles(storageKey);
+      await transaction.delete(AttachmentEntity, { id: storageKey });
+    });
 
     const attachment = await this.database.findOneBy(AttachmentEntity, {
       id,
@@ -59,6 +65,22 @@ export class AttachmentUploadService {
     });
     if (!attachment) throw new ConflictException('Another attachment already has this id');
     return toAttachment(attachment);
+  }
+
+  /**
+   * Inserts an unclaimed row, whose id is the key, to own the files until the upload is recorded.
+   * If the server or the database fails before that, the row expires and the files are purged.
+   */
+  private async reserveStorageKey(actor: Actor): Promise<string> {
+    const storageKey = randomUUID();
+    await this.database.insert(AttachmentEntity, {
+      id: storageKey,
+      storageKey,
+      orgId: actor.orgId,
+      uploaderId: actor.id,
+      createdAt: this.clock.now(),
+    });
+    return storageKey;
   }
 
   /** Returns the stored size in bytes. */

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { getAttachmentUrl, type Attachment, type AttachmentOwnerType } from '@sidetowel/shared';
+import type { Attachment, AttachmentOwnerType } from '@sidetowel/shared';
 import { EntityManager, In, IsNull, Not, type FindOptionsWhere } from 'typeorm';
 import { Clock } from '../common/clock';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../common/exceptions';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
+import { toAttachment } from './attachment-responses';
 import { AttachmentEntity } from './entities/attachment.entity';
 
 export interface AttachmentOwner {
@@ -19,27 +20,6 @@ export interface AttachmentOwner {
 
 /** Throws unless `actor` can see the owner record. */
 type OwnerAccessCheck = (actor: Actor, ownerId: string) => Promise<unknown>;
-
-export function toAttachment({
-  id,
-  ownerType,
-  ownerId,
-  storageKey,
-  name,
-  mime,
-  size,
-}: AttachmentEntity): Attachment {
-  return {
-    id,
-    ownerType,
-    ownerId,
-    url: getAttachmentUrl(id),
-    received: storageKey !== null,
-    name,
-    mime,
-    size,
-  };
-}
 
 /** Links files to the records that own them, and decides who can read them. */
 @Injectable()

@@ -15,6 +15,7 @@ import {
 } from '../../../test/support/factories';
 import { setUpTestServer } from '../../../test/support/test-server';
 import { AttachmentPurgeService } from './attachment-purge.service';
+import { AttachmentsService } from './attachments.service';
 import { AttachmentEntity } from './entities/attachment.entity';
 
 const MP4_BYTES = Buffer.from('\0\0\0\x18ftypmp42\0\0\0\0mp42isom', 'latin1');
@@ -35,6 +36,12 @@ async function listStoredFiles() {
     withFileTypes: true,
   });
   return entries.filter(entry => entry.isFile()).map(entry => entry.name);
+}
+
+async function purgeAfterOneWeek() {
+  server.clock.advance(8 * DAY_MS);
+  await server.app.get(AttachmentPurgeService).expireAbandonedUploads();
+  await server.app.get(AttachmentPurgeService).purgeDeletedAttachments();
 }
 
 async function submitPhotoRun(attachmentId = randomUUID()) {
@@ -146,8 +153,20 @@ describe("a run's photo", () => {
 test('an upload that no record claims is removed after a week', async () => {
   const { body } = await uploadFile(staff, PDF_BYTES);
   const { storageKey } = await server.database.findOneBy(AttachmentEntity, { id: body.id });
-  server.clock.advance(8 * DAY_MS);
-  await server.app.get(AttachmentPurgeService).expireAbandonedUploads();
-  await server.app.get(AttachmentPurgeService).purgeDeletedAttachments();
+  await purgeAfterOneWeek();
   expect(await listStoredFiles()).not.toContain(`${storageKey}.original`);
+});
+
+test('the file of an upload that the database failed to record is removed after a week', async () => {
+  const previousNames = await listStoredFiles();
+  const listNewFiles = async () =>
+    (await listStoredFiles()).filter(name => !previousNames.includes(name));
+  jest
+    .spyOn(server.app.get(AttachmentsService), 'insertMissingRows')
+    .mockRejectedValueOnce(new Error('Connection terminated'));
+  await uploadFile(staff, PDF_BYTES);
+  expect(await listNewFiles()).toHaveLength(1);
+
+  await purgeAfterOneWeek();
+  expect(await listNewFiles()).toEqual([]);
 });

@@ -12,8 +12,8 @@ export function getTemporaryDirectory({ filesDirectory }: Settings): string {
 }
 
 /**
- * The files directory. A storage key is written once and reaches the database only after its
- * files are flushed, so a partly written file is never served.
+ * The files directory. A storage key is written once and is given to an upload's row only after
+ * its files are flushed, so a partly written file is never served.
  */
 @Injectable()
 export class FileStore {

@@ -23,3 +23,7 @@ test('rejects a PORT that is not a number', () => {
 test('removes the trailing slash of PUBLIC_URL', () => {
   expect(readSettings(environment).publicUrl).toBe('https://sidetowel.example');
 });
+
+test('uses the default for an empty value', () => {
+  expect(readSettings({ ...environment, PORT: '' }).port).toBe(3000);
+});

@@ -31,13 +31,15 @@ const environmentSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be a sender address').includes('@', 'must be a sender address'),
-  FILES_DIR: z.string('must be a directory path').min(1, 'must be a directory path'),
+  FILES_DIR: z.string('must be a directory path'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
 });
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const { data, error } = environmentSchema.safeParse(environment);
+  // An empty value counts as unset. `PORT=` would otherwise be coerced to 0, a random port.
+  const entries = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(entries));
   if (error) {
     const lines = Object.entries(toFieldErrors(error.issues)).map(
       ([name, message]) => `  ${name}: ${message}`,

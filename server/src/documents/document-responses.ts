@@ -5,7 +5,7 @@ import {
   type DocumentRenewal,
   type RenewableDocument,
 } from '@sidetowel/shared';
-import { filterByOwner } from '../facility/filter-by-owner';
+import { filterByOwner } from '../attachments/attachment-responses';
 import type { DocumentRenewalEntity } from './entities/document-renewal.entity';
 import type { DocumentEntity } from './entities/document.entity';
 

@@ -9,10 +9,10 @@ import type {
   UpdateEquipmentInput,
 } from '@sidetowel/shared';
 import { ArrayContains, EntityManager } from 'typeorm';
+import { filterByOwner } from '../attachments/attachment-responses';
 import { AttachmentsService, type AttachmentOwner } from '../attachments/attachments.service';
 import { fetchPage, mapPage } from '../common/pagination';
-import { filterByOwner } from '../facility/filter-by-owner';
-import { applySearch } from '../facility/search-condition.sql';
+import { applySearch } from '../common/search-condition.sql';
 import { GenerationService } from '../generation/generation.service';
 import { LocationEntity } from '../locations/entities/location.entity';
 import type { Actor } from '../scope/actor';

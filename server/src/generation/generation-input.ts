@@ -85,7 +85,7 @@ export async function loadGenerationInputs(
     const isActive =
       !template.archived && !location.archived && presentLocationIds.has(location.id);
     const equipment = equipmentByLocationId.get(location.id) ?? [];
-    const equipmentIds = hasEquipment ? equipment.map(piece => piece.id) : [null];
+    const equipmentIds = hasEquipment ? equipment.map(({ id }) => id) : [null];
     return {
       template,
       location,

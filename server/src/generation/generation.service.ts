@@ -2,8 +2,8 @@ import { Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression, Timeout } from '@nestjs/schedule';
 import { ArrayContains, EntityManager, LessThanOrEqual, type FindOptionsWhere } from 'typeorm';
 import { Clock } from '../common/clock';
+import { lockOrganization } from '../organizations/organization-lock';
 import { TemplateEntity } from '../templates/entities/template.entity';
-import { lockTeam } from '../users/team-lock';
 import { GenerationCursorEntity } from './entities/generation-cursor.entity';
 import type { GenerationInput } from './generation-input';
 import { ScheduleUpdater } from './schedule-updater';
@@ -42,7 +42,7 @@ export class GenerationService {
     const locationFilter = 'locationId' in record ? record : {};
     return this.database.transaction(async transaction => {
       // Serializes an organization's edits, so that a new template cannot miss a location edit.
-      await lockTeam(transaction, orgId);
+      await lockOrganization(transaction, orgId);
       const lockedTemplates = await transaction.find(TemplateEntity, { where, lock: ROW_LOCK });
       const updater = new ScheduleUpdater(transaction, this.clock.now(), locationFilter);
 

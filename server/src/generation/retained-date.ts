@@ -27,7 +27,8 @@ export function findRetainedDate(change: ScheduleChange): CalendarDate | null {
     return null;
 
   const newDate = getMonthlyDate(pendingDate, recurrence.monthDay);
-  const isNewDateAhead = isOccurrence(recurrence, newDate) && after.getTiming(newDate).dueAt > now;
+  const isNewDateInFuture =
+    isOccurrence(recurrence, newDate) && after.getTiming(newDate).dueAt > now;
   const hasOtherTaskInMonth = storedTasks.some(
     task =>
       task.dueDate !== pendingDate &&
@@ -35,5 +36,5 @@ export function findRetainedDate(change: ScheduleChange): CalendarDate | null {
       !task.hidden &&
       !isEditable(task, now),
   );
-  return isNewDateAhead || hasOtherTaskInMonth ? null : pendingDate;
+  return isNewDateInFuture || hasOtherTaskInMonth ? null : pendingDate;
 }

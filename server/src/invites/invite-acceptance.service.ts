@@ -16,8 +16,8 @@ import { hashToken } from '../auth/secrets';
 import { Clock } from '../common/clock';
 import { InvalidFieldsException } from '../common/exceptions';
 import { isUniqueViolation } from '../database/query-errors';
+import { lockOrganization } from '../organizations/organization-lock';
 import { UserEntity } from '../users/entities/user.entity';
-import { lockTeam } from '../users/team-lock';
 import { InviteEntity } from './entities/invite.entity';
 import { loadInvitePreview } from './invite-preview';
 
@@ -83,7 +83,7 @@ export class InviteAcceptanceService {
   private async lockOpenInvite(transaction: EntityManager, code: string): Promise<InviteEntity> {
     const findInvite = () => transaction.findOneBy(InviteEntity, { codeHash: hashToken(code) });
     const orgId = (await findInvite())?.orgId;
-    if (orgId) await lockTeam(transaction, orgId);
+    if (orgId) await lockOrganization(transaction, orgId);
 
     // The invite can have been accepted, revoked or resent during the wait for the lock.
     const invite = await findInvite();

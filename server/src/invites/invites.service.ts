@@ -19,11 +19,11 @@ import { Clock } from '../common/clock';
 import { InvalidFieldsException, NotAllowedException } from '../common/exceptions';
 import { fetchPage, mapPage } from '../common/pagination';
 import { OutboxService } from '../messaging/outbox.service';
+import { lockOrganizationAs } from '../organizations/organization-lock';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { UserEntity } from '../users/entities/user.entity';
 import { MembersService } from '../users/members.service';
-import { lockTeamAs } from '../users/team-lock';
 import { InviteEntity } from './entities/invite.entity';
 import { InviteIssuerService, type InviteDraft } from './invite-issuer.service';
 
@@ -60,7 +60,7 @@ export class InvitesService {
   createInvite(actor: Actor, input: CreateInviteInput): Promise<IssuedInvite> {
     const { contact } = input;
     return this.database.transaction(async transaction => {
-      await lockTeamAs(transaction, actor);
+      await lockOrganizationAs(transaction, actor);
       const access = await this.members.validateGrant(transaction, actor, input);
 
       const sameContact = { orgId: actor.orgId, contact, status: In(UNRESOLVED_STATUSES) };
@@ -125,7 +125,7 @@ export class InvitesService {
     actor: Actor,
     id: string,
   ): Promise<InviteEntity> {
-    await lockTeamAs(transaction, actor);
+    await lockOrganizationAs(transaction, actor);
     const invite = await this.scope.getRecord(actor, InviteEntity, id, transaction);
     if (!canManageAccess(actor, invite)) throw new NotAllowedException();
     if (invite.status === 'accepted' || invite.status === 'revoked')

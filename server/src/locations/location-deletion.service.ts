@@ -57,7 +57,6 @@ export class LocationDeletionService {
     };
   }
 
-  /** Foreign keys delete the location's records, and the purge job removes its files. */
   deleteLocation(actor: Actor, locationId: string, input: NameConfirmationInput): Promise<void> {
     const { orgId } = actor;
     return this.generation.applyChange(orgId, { locationId }, async transaction => {
@@ -65,11 +64,16 @@ export class LocationDeletionService {
       const nameErrors = findNameMismatch(input.name, location.name);
       if (nameErrors) throw new InvalidFieldsException(nameErrors);
       await removeLocationReferences(transaction, location);
-      // A run locks its task and then the location. The same order here avoids a deadlock.
-      await transaction.delete(TaskEntity, { locationId });
-      await lockReminders(transaction);
-      await transaction.delete(LocationEntity, locationId);
-      await this.attachments.markDeleted(transaction, { orgId, locationId });
+      await this.eraseLocation(transaction, location);
     });
+  }
+
+  /** Foreign keys delete the location's records, and the purge job removes its files. */
+  async eraseLocation(transaction: EntityManager, { id, orgId }: LocationEntity): Promise<void> {
+    // A run locks its task and then the location. The same order here avoids a deadlock.
+    await transaction.delete(TaskEntity, { locationId: id });
+    await lockReminders(transaction);
+    await transaction.delete(LocationEntity, id);
+    await this.attachments.markDeleted(transaction, { orgId, locationId: id });
   }
 }

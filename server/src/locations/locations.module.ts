@@ -9,5 +9,6 @@ import { LocationsService } from './locations.service';
   imports: [AttachmentsModule, GenerationModule],
   controllers: [LocationsController],
   providers: [LocationsService, LocationDeletionService],
+  exports: [LocationDeletionService],
 })
 export class LocationsModule {}

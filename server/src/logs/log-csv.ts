@@ -9,7 +9,7 @@ import {
   type TemperatureUnit,
 } from '@sidetowel/shared';
 import { stringify, type Options } from 'csv-stringify/sync';
-import { listAnsweredItems, type AnsweredItem, type ItemsByVersion } from './load-run-items.sql';
+import { listAnsweredItems, type AnsweredItem, type ItemsByVersion } from './answered-items';
 
 const COLUMNS = [
   'Location',

@@ -3,7 +3,7 @@ import type { LogFilters, TemperatureUnit } from '@sidetowel/shared';
 import { EntityManager } from 'typeorm';
 import type { Actor } from '../scope/actor';
 import { UserEntity } from '../users/entities/user.entity';
-import { loadRunItems } from './load-run-items.sql';
+import { loadRunItems } from './answered-items';
 import { CSV_HEADER, formatCsvRows } from './log-csv';
 import { LogsService } from './logs.service';
 import type { RunQuery } from './run-conditions.sql';

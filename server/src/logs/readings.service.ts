@@ -15,7 +15,7 @@ import { loadRunSummaries } from '../runs/load-run-summaries.sql';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TaskEntity } from '../tasks/entities/task.entity';
-import { listAnsweredItems, loadRunItems, type ItemsByVersion } from './load-run-items.sql';
+import { listAnsweredItems, loadRunItems, type ItemsByVersion } from './answered-items';
 import { createRunQuery, restrictToLastDays, type RunQuery } from './run-conditions.sql';
 
 function listRunReadings(run: RunSummary, itemsByVersion: ItemsByVersion): Reading[] {

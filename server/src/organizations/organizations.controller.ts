@@ -7,12 +7,16 @@ import {
 } from '@sidetowel/shared';
 import { AllowRoles, CurrentActor } from '../auth/decorators';
 import type { Actor } from '../scope/actor';
+import { OrganizationDeletionService } from './organization-deletion.service';
 import { OrganizationsService } from './organizations.service';
 
 @Controller('organization')
 @AllowRoles('owner')
 export class OrganizationsController {
-  constructor(private readonly organizations: OrganizationsService) {}
+  constructor(
+    private readonly organizations: OrganizationsService,
+    private readonly deletion: OrganizationDeletionService,
+  ) {}
 
   @Patch()
   @HttpCode(HttpStatus.NO_CONTENT)
@@ -29,6 +33,6 @@ export class OrganizationsController {
     @CurrentActor() actor: Actor,
     @Body({ schema: nameConfirmationSchema }) input: NameConfirmationInput,
   ): Promise<void> {
-    return this.organizations.deleteOrganization(actor, input.name);
+    return this.deletion.requestDeletion(actor, input.name);
   }
 }

@@ -1,25 +1,40 @@
 import { readdir } from 'node:fs/promises';
-import { createInvite, listTablesContaining } from '../../../test/support/accounts';
+import {
+  acceptInvite,
+  createInvite,
+  listTablesContaining,
+  signIn,
+} from '../../../test/support/accounts';
 import { requireBody } from '../../../test/support/api-client';
 import {
+  createEmail,
+  createLocation,
   createOrganization,
   createTask,
+  PASSWORD,
   PDF_BYTES,
   submitRun,
   uploadFile,
 } from '../../../test/support/factories';
+import { deliverMessages, listMessagesTo } from '../../../test/support/messaging';
+import { sendRemindersAt, submitOutOfRangeRun } from '../../../test/support/reminders';
 import { setUpTestServer } from '../../../test/support/test-server';
 import { AttachmentPurgeService } from '../attachments/attachment-purge.service';
+import { OrganizationDeletionService } from './organization-deletion.service';
 
 const server = setUpTestServer();
-let owner, staff, location;
+let owner, manager, staff, location;
 
 beforeEach(async () => {
-  ({ owner, staff, location } = await createOrganization(server));
+  ({ owner, manager, staff, location } = await createOrganization(server));
 });
 
+const requestDeletion = () => requireBody(owner.delete('/organization', { name: 'harbor group ' }));
+const runErasureJob = () => server.app.get(OrganizationDeletionService).erasePendingOrganizations();
+
 async function deleteOrganization() {
-  await requireBody(owner.delete('/organization', { name: 'harbor group ' }));
+  await requestDeletion();
+  await runErasureJob();
   await server.app.get(AttachmentPurgeService).purgeDeletedAttachments();
 }
 
@@ -48,6 +63,20 @@ describe('deleting', () => {
       expect(await listTablesContaining(server, id)).toEqual([]);
   });
 
+  test('is completed by concurrent erasure jobs', async () => {
+    await createTask(owner, await createLocation(owner));
+    await requestDeletion();
+    await Promise.all([runErasureJob(), runErasureJob()]);
+    expect(await listTablesContaining(server, owner.user.orgId)).toEqual([]);
+  });
+
+  test("keeps another organization's records", async () => {
+    const other = await createOrganization(server);
+    const run = await submitRun(other.staff, await createTask(other.owner, other.location));
+    await deleteOrganization();
+    expect((await other.owner.get(`/task-runs/${run.id}`)).status).toBe(200);
+  });
+
   test("removes its files and keeps another organization's", async () => {
     const { owner: otherOwner } = await createOrganization(server);
     const otherFile = await requireBody(uploadFile(otherOwner, PDF_BYTES));
@@ -57,5 +86,51 @@ describe('deleting', () => {
 
     expect(await countStoredFiles()).toBe(previousFileCount - 1);
     expect((await otherOwner.get(otherFile.url)).status).toBe(200);
+  });
+});
+
+describe('a deletion request, before the erasure job has run,', () => {
+  test('ends every session', async () => {
+    await requestDeletion();
+    expect((await staff.get('/me')).status).toBe(401);
+  });
+
+  test('prevents signing in', async () => {
+    await requestDeletion();
+    expect((await signIn(server, owner.user.email)).status).toBe(401);
+  });
+
+  test('frees the emails', async () => {
+    await requestDeletion();
+    const input = {
+      name: 'Sam',
+      organizationName: 'Juniper',
+      email: staff.user.email,
+      password: PASSWORD,
+    };
+    expect((await server.createClient().post('/auth/signup', input)).status).toBe(201);
+  });
+
+  test('invalidates open invites', async () => {
+    const { code } = await createInvite(owner, [location.id]);
+    await requestDeletion();
+    expect((await acceptInvite(server, code)).status).toBe(422);
+  });
+
+  test('cancels undelivered mail', async () => {
+    const contact = createEmail();
+    await requireBody(owner.post('/invites', { contact, role: 'owner' }));
+    await requestDeletion();
+    await deliverMessages(server);
+    expect(listMessagesTo(server, contact)).toEqual([]);
+  });
+
+  test('stops reminders', async () => {
+    await createTask(owner, location);
+    await submitOutOfRangeRun(staff, await createTask(owner, location));
+    const previousMessages = listMessagesTo(server, manager.user.email);
+    await requestDeletion();
+    await sendRemindersAt(server, '23:00');
+    expect(listMessagesTo(server, manager.user.email)).toEqual(previousMessages);
   });
 });

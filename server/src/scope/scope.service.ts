@@ -69,10 +69,7 @@ export class ScopeService {
   }
 
   /** Returns `record` if `actor` can see it. For records that a custom query loaded. */
-  requireAccess<Record extends ScopedRecord>(
-    actor: Actor,
-    record: Record | null | undefined,
-  ): Record {
+  requireAccess<Row extends ScopedRecord>(actor: Actor, record: Row | null | undefined): Row {
     if (record?.orgId !== actor.orgId) throw new RecordNotFoundException();
     const locationId = record instanceof LocationEntity ? record.id : record.locationId;
     const locationIds = locationId ? [locationId] : record.locationIds;

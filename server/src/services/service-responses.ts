@@ -5,7 +5,7 @@ import {
   type Service,
   type ServiceVisit,
 } from '@sidetowel/shared';
-import { filterByOwner } from '../facility/filter-by-owner';
+import { filterByOwner } from '../attachments/attachment-responses';
 import type { ServiceEntity } from './entities/service.entity';
 
 /** `service` must have its `location` and `vendor` loaded, and `visits` must be newest first. */

@@ -8,11 +8,11 @@ import {
   type ServiceVisit,
 } from '@sidetowel/shared';
 import { EntityManager } from 'typeorm';
+import { filterByOwner } from '../attachments/attachment-responses';
 import { AttachmentsService, type AttachmentOwner } from '../attachments/attachments.service';
 import { AttachmentEntity } from '../attachments/entities/attachment.entity';
 import { Clock } from '../common/clock';
 import { InvalidFieldsException, RecordNotFoundException } from '../common/exceptions';
-import { filterByOwner } from '../facility/filter-by-owner';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { ServiceVisitEntity } from './entities/service-visit.entity';

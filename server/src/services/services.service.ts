@@ -15,7 +15,7 @@ import { AttachmentsService, type AttachmentOwner } from '../attachments/attachm
 import { Clock } from '../common/clock';
 import { InvalidFieldsException } from '../common/exceptions';
 import { fetchPage, mapPage } from '../common/pagination';
-import { applySearch } from '../facility/search-condition.sql';
+import { applySearch } from '../common/search-condition.sql';
 import { LocationEntity } from '../locations/entities/location.entity';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { LocationSchedule, ScheduleRevision, Task, TemplateVersion } from '@sidetowel/shared';
+import type { LocationSchedule, ScheduleRevision } from '@sidetowel/shared';
 import { EntityManager, type SelectQueryBuilder } from 'typeorm';
 import { Clock } from '../common/clock';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
-import { TemplateVersionEntity } from '../templates/entities/template-version.entity';
+import { loadTemplateVersions } from '../templates/load-template-versions.sql';
 import type { TaskEntity } from './entities/task.entity';
 import { loadTasks } from './load-tasks.sql';
 import { createTaskQuery, CURRENT_TASK_CONDITION } from './task-conditions.sql';
@@ -35,7 +35,7 @@ export class ScheduleService {
       .select([REVISION_COLUMN, IDS_COLUMN])
       .getRawOne()) as ScheduleRevision & { ids: string[] };
     const tasks = await loadTasks(this.database, ids, this.clock.now());
-    return { revision, tasks, versions: await this.loadVersions(tasks) };
+    return { revision, tasks, versions: await loadTemplateVersions(this.database, tasks) };
   }
 
   async getRevision(actor: Actor, locationId: string): Promise<ScheduleRevision> {
@@ -51,17 +51,5 @@ export class ScheduleService {
     return createTaskQuery(this.database, locations, this.clock.now()).andWhere(
       CURRENT_TASK_CONDITION,
     );
-  }
-
-  private async loadVersions(tasks: Task[]): Promise<TemplateVersion[]> {
-    // An empty filter list would match every version of every organization.
-    if (tasks.length === 0) return [];
-    const filters = new Map(
-      tasks.map(({ templateId, templateVersion: version }) => [
-        `${templateId} ${version}`,
-        { templateId, version },
-      ]),
-    );
-    return this.database.findBy(TemplateVersionEntity, [...filters.values()]);
   }
 }

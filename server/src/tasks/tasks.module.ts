@@ -7,5 +7,6 @@ import { TasksService } from './tasks.service';
 @Module({
   controllers: [TasksController, ScheduleController],
   providers: [TasksService, ScheduleService],
+  exports: [TasksService],
 })
 export class TasksModule {}

@@ -14,11 +14,11 @@ import { Clock } from '../common/clock';
 import { RecordNotFoundException } from '../common/exceptions';
 import { fetchPage } from '../common/pagination';
 import { countRows } from '../database/count-rows.sql';
+import { lockOrganization } from '../organizations/organization-lock';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TemplateVersionEntity } from '../templates/entities/template-version.entity';
 import { assertMemberAtLocation } from '../users/find-member';
-import { lockTeam } from '../users/team-lock';
 import { TaskEntity } from './entities/task.entity';
 import { loadTasks } from './load-tasks.sql';
 import {
@@ -82,7 +82,7 @@ export class TasksService {
   async assignTask(actor: Actor, id: string, { assigneeId }: AssignTaskInput): Promise<TaskDetail> {
     await this.database.transaction(async transaction => {
       // Without the lock, the task could be assigned to a member who is being removed.
-      await lockTeam(transaction, actor.orgId);
+      await lockOrganization(transaction, actor.orgId);
       const task = await this.scope.getRecord(actor, TaskEntity, id, transaction);
       if (task.completedAt) throw new ConflictException('This task is already done');
       if (assigneeId) await assertMemberAtLocation(transaction, task, assigneeId, 'assigneeId');

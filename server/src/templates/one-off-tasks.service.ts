@@ -9,12 +9,12 @@ import {
 } from '@sidetowel/shared';
 import { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock';
-import { InvalidFieldsException, RecordNotFoundException } from '../common/exceptions';
+import { InvalidFieldsException } from '../common/exceptions';
 import { LocationEntity } from '../locations/entities/location.entity';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TaskEntity } from '../tasks/entities/task.entity';
-import { loadTasks } from '../tasks/load-tasks.sql';
+import { TasksService } from '../tasks/tasks.service';
 import { assertMemberAtLocation } from '../users/find-member';
 import { TemplatesService } from './templates.service';
 
@@ -26,6 +26,7 @@ export class OneOffTasksService {
     private readonly clock: Clock,
     private readonly scope: ScopeService,
     private readonly templates: TemplatesService,
+    private readonly tasks: TasksService,
   ) {}
 
   async createTask(actor: Actor, input: CreateTaskInput): Promise<TaskDetail> {
@@ -50,9 +51,7 @@ export class OneOffTasksService {
       defaultRole: source.defaultRole,
     });
     const { id } = await this.database.findOneByOrFail(TaskEntity, { templateId: copy.id });
-    const [task] = await loadTasks(this.database, [id], this.clock.now());
-    if (!task) throw new RecordNotFoundException();
-    return { ...task, instructions: copy.instructions, items: copy.items };
+    return this.tasks.getTask(actor, id);
   }
 
   /** Rejects the input for which generation would create no task now. */

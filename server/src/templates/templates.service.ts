@@ -162,7 +162,9 @@ export class TemplatesService {
       equipmentIds,
       transaction,
     );
-    return transaction.findBy(LocationEntity, { id: In(equipment.map(piece => piece.locationId)) });
+    return transaction.findBy(LocationEntity, {
+      id: In(equipment.map(({ locationId }) => locationId)),
+    });
   }
 
   private async assertDefaultAssignee(

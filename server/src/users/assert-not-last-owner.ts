@@ -2,7 +2,7 @@ import { ConflictException } from '@nestjs/common';
 import { IsNull, Not, type EntityManager } from 'typeorm';
 import { UserEntity } from './entities/user.entity';
 
-/** Throws a 409 when `member` is the only owner. The caller holds the team lock. */
+/** Throws a 409 when `member` is the only owner. The caller holds the organization lock. */
 export async function assertNotLastOwner(
   transaction: EntityManager,
   member: UserEntity,

@@ -7,13 +7,13 @@ import { requirePassword } from '../auth/require-password';
 import { DocumentErasureService } from '../documents/document-erasure.service';
 import { InviteEntity } from '../invites/entities/invite.entity';
 import { OutboxService } from '../messaging/outbox.service';
+import { lockOrganization, lockOrganizationAs } from '../organizations/organization-lock';
 import { ReminderEntity } from '../reminders/entities/reminder.entity';
 import { lockReminders } from '../reminders/reminder-lock';
 import type { Actor } from '../scope/actor';
 import { ThrottleCountersService } from '../throttling/throttle-counters.service';
 import { UserEntity } from './entities/user.entity';
 import { MembersService } from './members.service';
-import { lockTeam, lockTeamAs } from './team-lock';
 
 // Typed so that a new column of `UserEntity` does not compile until it has an erased value.
 const ERASED_PROFILE: Omit<UserEntity, 'id' | 'orgId' | 'removedAt'> = {
@@ -46,7 +46,7 @@ export class DataDeletionService {
   async requestDeletion(actor: Actor, password: string): Promise<void> {
     await requirePassword(this.database, actor.id, password);
     await this.database.transaction(async transaction => {
-      const user = await lockTeamAs(transaction, actor);
+      const user = await lockOrganizationAs(transaction, actor);
       await this.members.endMembership(transaction, user);
       // A member who was removed and invited again has one row for each membership.
       await transaction.update(
@@ -72,7 +72,7 @@ export class DataDeletionService {
 
   private async eraseUser(transaction: EntityManager, user: UserEntity): Promise<void> {
     const { id, orgId } = user;
-    await lockTeam(transaction, orgId);
+    await lockOrganization(transaction, orgId);
     // A running reminder job can have read the name without having committed its messages.
     await lockReminders(transaction);
     await this.deleteInvitesAndMessages(transaction, user);

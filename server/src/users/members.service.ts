@@ -23,6 +23,7 @@ import { fetchPage, mapPage } from '../common/pagination';
 import { InviteEntity } from '../invites/entities/invite.entity';
 import { LocationEntity } from '../locations/entities/location.entity';
 import { OutboxService } from '../messaging/outbox.service';
+import { lockOrganizationAs } from '../organizations/organization-lock';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { TemplateEntity } from '../templates/entities/template.entity';
@@ -30,7 +31,6 @@ import { listUnauthorizedInvites, unassignInaccessibleTasks } from './access-cha
 import { assertNotLastOwner } from './assert-not-last-owner';
 import { UserEntity } from './entities/user.entity';
 import { findMember } from './find-member';
-import { lockTeamAs } from './team-lock';
 
 const NO_ACCESS: Access = { role: 'staff', locationIds: [] };
 
@@ -76,7 +76,7 @@ export class MembersService {
     });
   }
 
-  /** Ends access and frees the email, but keeps the name. The caller holds the team lock. */
+  /** Ends access and frees the email, but keeps the name. The caller holds the organization lock. */
   async endMembership(transaction: EntityManager, member: UserEntity): Promise<void> {
     const { id, orgId, email } = member;
     await assertNotLastOwner(transaction, member);
@@ -110,7 +110,7 @@ export class MembersService {
     actor: Actor,
     id: string,
   ): Promise<UserEntity> {
-    await lockTeamAs(transaction, actor);
+    await lockOrganizationAs(transaction, actor);
     const member = await findMember(transaction, actor.orgId, id);
     if (!member) throw new RecordNotFoundException();
     if (!canManageAccess(actor, member)) throw new NotAllowedException();

@@ -11,11 +11,11 @@ import {
   type VendorListQuery,
 } from '@sidetowel/shared';
 import { EntityManager, In, IsNull, Not, type FindOptionsWhere } from 'typeorm';
+import { filterByOwner } from '../attachments/attachment-responses';
 import { AttachmentsService } from '../attachments/attachments.service';
 import { NotAllowedException, RecordNotFoundException } from '../common/exceptions';
 import { fetchPage, mapPage } from '../common/pagination';
-import { filterByOwner } from '../facility/filter-by-owner';
-import { applySearch } from '../facility/search-condition.sql';
+import { applySearch } from '../common/search-condition.sql';
 import type { Actor } from '../scope/actor';
 import { ScopeService } from '../scope/scope.service';
 import { VendorEntity } from './entities/vendor.entity';

@@ -16,12 +16,10 @@ interface ValidationIssue {
 
 /** Keeps the first message of each field. */
 export function toFieldErrors(issues: readonly ValidationIssue[]): FieldErrors {
-  const entries = issues.map(({ path = [], message }) => {
-    const keys = path.map(segment => String(typeof segment === 'object' ? segment.key : segment));
-    return [keys.join('.'), message] as const;
-  });
   const messages = new Map<string, string>();
-  for (const [field, message] of entries) {
+  for (const { path = [], message } of issues) {
+    const keys = path.map(segment => String(typeof segment === 'object' ? segment.key : segment));
+    const field = keys.join('.');
     if (!messages.has(field)) messages.set(field, message);
   }
   return Object.fromEntries(messages);

@@ -29,5 +29,23 @@ export function createRequiredTextSchema(maxLength: number, missingMessage: stri
   return createTextSchema(maxLength, missingMessage).min(1, missingMessage);
 }
 
+function getIntegerRangeMessage(min: number, max: number): string {
+  return `Use a whole number from ${min} to ${max}`;
+}
+
+export function createIntegerSchema(
+  min: number,
+  max: number,
+  message = getIntegerRangeMessage(min, max),
+) {
+  return z.int(message).min(min, message).max(max, message);
+}
+
+/** An integer that a query string carries as text. */
+export function createQueryIntegerSchema(min: number, max: number) {
+  const message = getIntegerRangeMessage(min, max);
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
+}
+
 /** A boolean that a query string carries as `true` or `false`. */
 export const queryBooleanSchema = z.stringbool('Use true or false');

@@ -4,7 +4,7 @@ import {
   attachmentReferencesSchema,
   type Attachment,
 } from '../attachments';
-import { createTextSchema, idSchema, MAX_NAME_LENGTH } from '../common';
+import { createIntegerSchema, createTextSchema, idSchema, MAX_NAME_LENGTH } from '../common';
 import { locationIdSchema, searchPageQuerySchema } from '../facility';
 import { calendarDateSchema, type CalendarDate } from '../time';
 import { DOCUMENT_STATUSES, type DocumentStatus } from './document-status';
@@ -63,11 +63,7 @@ const documentFieldsSchema = z.object({
   holderId: idSchema.nullish(),
   holderName: createTextSchema(MAX_NAME_LENGTH).nullish(),
   expiresAt: calendarDateSchema,
-  remindDaysBefore: z
-    .int(remindMessage)
-    .min(0, remindMessage)
-    .max(MAX_REMIND_DAYS_BEFORE, remindMessage)
-    .optional(),
+  remindDaysBefore: createIntegerSchema(0, MAX_REMIND_DAYS_BEFORE, remindMessage).optional(),
   attachmentIds: attachmentIdListSchema.optional(),
 });
 

@@ -29,7 +29,10 @@ export interface EquipmentDetail extends Equipment {
 
 const equipmentFieldsSchema = z.object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter a name, such as Walk-in cooler'),
-  type: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the type of equipment'),
+  type: createTextSchema(MAX_NAME_LENGTH, 'Choose the type of equipment').min(
+    1,
+    'Enter the type of equipment',
+  ),
   installDate: calendarDateSchema.nullish(),
   notes: createTextSchema(MAX_NOTE_LENGTH).optional(),
   attachmentIds: attachmentIdListSchema.optional(),

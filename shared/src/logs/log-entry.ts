@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { idSchema, pageQuerySchema, queryBooleanSchema } from '../common';
+import { createQueryIntegerSchema, idSchema, pageQuerySchema, queryBooleanSchema } from '../common';
 import type { RunSummary } from '../runs/run';
 import { calendarDateSchema } from '../time';
 
 const MAX_LAST_DAYS = 366;
-
-const lastDaysMessage = `Use a whole number from 1 to ${MAX_LAST_DAYS}`;
 
 export const logFiltersSchema = z
   .object({
@@ -15,11 +13,7 @@ export const logFiltersSchema = z
     from: calendarDateSchema,
     to: calendarDateSchema,
     /** Keeps this many local dates, ending with each location's own today. */
-    lastDays: z.coerce
-      .number(lastDaysMessage)
-      .int(lastDaysMessage)
-      .min(1, lastDaysMessage)
-      .max(MAX_LAST_DAYS, lastDaysMessage),
+    lastDays: createQueryIntegerSchema(1, MAX_LAST_DAYS),
     /** True keeps only the runs for which `listRunFlags` returns a flag. */
     flagged: queryBooleanSchema,
   })

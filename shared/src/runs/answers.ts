@@ -68,7 +68,7 @@ function findValueError(item: TemplateItem, { value }: AnswerFields): string | n
   }
 }
 
-/** The one rule by which the phone and the server both judge an answer. */
+/** The one rule by which the phone and the server both validate an answer. */
 export function findAnswerError(item: TemplateItem, answer: AnswerFields = {}): AnswerError | null {
   if (answer.skipReason != null) {
     const message = findSkipError(item, answer);

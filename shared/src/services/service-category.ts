@@ -1,4 +1,4 @@
-import { createRequiredTextSchema, MAX_NAME_LENGTH, normalizeSearchText } from '../common';
+import { createTextSchema, MAX_NAME_LENGTH, normalizeSearchText } from '../common';
 
 /** The categories that the app offers for services and vendors. Any other text is also valid. */
 export const SERVICE_CATEGORIES = [
@@ -48,7 +48,6 @@ export function getDefaultIntervalDays(category: string): number | undefined {
   return standardCategory && DEFAULT_INTERVAL_DAYS[standardCategory];
 }
 
-export const serviceCategorySchema = createRequiredTextSchema(
-  MAX_NAME_LENGTH,
-  'Enter the kind of service',
-).overwrite(text => findStandardServiceCategory(text) ?? text);
+export const serviceCategorySchema = createTextSchema(MAX_NAME_LENGTH, 'Choose the kind of service')
+  .min(1, 'Enter the kind of service')
+  .overwrite(text => findStandardServiceCategory(text) ?? text);

@@ -4,14 +4,14 @@ import {
   attachmentReferencesSchema,
   type Attachment,
 } from '../attachments';
-import { createTextSchema, idSchema, MAX_NOTE_LENGTH } from '../common';
+import { createIntegerSchema, createTextSchema, idSchema, MAX_NOTE_LENGTH } from '../common';
 import { locationIdSchema, searchPageQuerySchema } from '../facility';
 import { calendarDateSchema, type CalendarDate } from '../time';
 import type { VendorContact } from '../vendors';
 import { serviceCategorySchema } from './service-category';
 import type { ServiceStatus } from './service-status';
 
-const MAX_INTERVAL_DAYS = 3650;
+const MAX_SERVICE_INTERVAL_DAYS = 3650;
 
 export interface Service {
   id: string;
@@ -44,11 +44,11 @@ export interface ServiceDetail extends Service {
   visits: ServiceVisit[];
 }
 
-const intervalMessage = `Enter a number of days from 1 to ${MAX_INTERVAL_DAYS}`;
-export const intervalDaysSchema = z
-  .int(intervalMessage)
-  .min(1, intervalMessage)
-  .max(MAX_INTERVAL_DAYS, intervalMessage);
+export const intervalDaysSchema = createIntegerSchema(
+  1,
+  MAX_SERVICE_INTERVAL_DAYS,
+  `Enter a number of days from 1 to ${MAX_SERVICE_INTERVAL_DAYS}`,
+);
 
 const serviceFieldsSchema = z.object({
   category: serviceCategorySchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, pageQuerySchema, queryBooleanSchema } from '../common';
+import { createQueryIntegerSchema, idSchema, pageQuerySchema, queryBooleanSchema } from '../common';
 import { CATEGORIES } from '../templates/category';
 import { calendarDateSchema, instantSchema } from '../time';
 import { TASK_GROUPS } from './task-group';
@@ -9,7 +9,7 @@ import { TASK_STATUSES } from './task-status';
 const TASK_FLAGS = ['on_time', 'late', 'out_of_range', 'skipped', 'synced_late'] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];
 
-const dayOffsetSchema = z.coerce.number().int().min(-366).max(366);
+const dayOffsetSchema = createQueryIntegerSchema(-366, 366);
 
 export const taskFiltersSchema = z
   .object({

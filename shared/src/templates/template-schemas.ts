@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createIntegerSchema,
   createRequiredTextSchema,
   createTextSchema,
   idListSchema,
@@ -24,11 +25,6 @@ import { ITEM_TYPES, itemIdSchema, MAX_TEMPLATE_ITEMS } from './template';
 
 /** A task cannot open before it has been generated. */
 export const MAX_OPENS_HOURS_BEFORE = (GENERATION_WINDOW_DAYS - 1) * 24;
-
-function createIntegerSchema(min: number, max: number) {
-  const message = `Use a whole number from ${min} to ${max}`;
-  return z.int(message).min(min, message).max(max, message);
-}
 
 export const templateItemSchema = z
   .object({

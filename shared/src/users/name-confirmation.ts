@@ -6,7 +6,7 @@ import {
   type FieldErrors,
 } from '../common';
 
-/** The body of a request that deletes a record for good. */
+/** The body of a request that permanently deletes a record. */
 export const nameConfirmationSchema = z.object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Type the name to confirm'),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { attachmentIdListSchema, type Attachment } from '../attachments';
-import { createRequiredTextSchema, MAX_NAME_LENGTH } from '../common';
+import { createRequiredTextSchema, createTextSchema, MAX_NAME_LENGTH } from '../common';
 import { searchPageQuerySchema } from '../facility';
 import { serviceCategorySchema } from '../services/service-category';
 import { phoneSchema } from './phone';
@@ -23,7 +23,7 @@ export interface Vendor extends VendorContact {
 export const vendorFieldsSchema = z.object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the vendor’s name'),
   category: serviceCategorySchema,
-  city: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the city'),
+  city: createTextSchema(MAX_NAME_LENGTH, 'Choose the city').min(1, 'Enter the city'),
   phone: phoneSchema,
 });
 export type VendorFields = z.output<typeof vendorFieldsSchema>;

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@sidetowel/shared';
 import { Column, Entity, ForeignKey, Index } from 'typeorm';
-import { HistoryRecord } from '../../facility/history-record';
+import { HistoryRecord } from '../../users/history-record';
 import { DocumentEntity } from './document.entity';
 
 /** Owns the files that the document had before the renewal. */

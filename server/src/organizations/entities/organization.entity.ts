@@ -10,4 +10,8 @@ export class OrganizationEntity {
 
   @Column('timestamptz')
   createdAt!: Date;
+
+  /** True from a deletion request until the erasure job has deleted the row. */
+  @Column('boolean', { default: false })
+  deletionPending!: boolean;
 }

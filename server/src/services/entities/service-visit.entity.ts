@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@sidetowel/shared';
 import { Column, Entity, ForeignKey, Index } from 'typeorm';
-import { HistoryRecord } from '../../facility/history-record';
+import { HistoryRecord } from '../../users/history-record';
 import { ServiceEntity } from './service.entity';
 
 @Entity('service_visits')
