@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions } from 'react-native';
 import { SIZES } from '../theme/tokens';
 import { Icon } from './Icon';
 import { ChevronDownIcon, type LucideIcon } from './icons';
@@ -55,14 +55,13 @@ export function Chip({
 /** Scrolls out to the screen's edges. On a tablet the column stops short of them, so it wraps. */
 export function ChipRow({ children }: { children: ReactNode }) {
   const isTablet = useWindowDimensions().width > SIZES.column;
-  if (isTablet) return <View className="flex-row flex-wrap gap-2">{children}</View>;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-page shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-page"
+      contentContainerClassName={clsx('gap-2 px-page', isTablet && 'w-column flex-wrap')}
     >
       {children}
     </ScrollView>

@@ -14,7 +14,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps) {
-  const isProblem = tone === 'danger' || tone === 'warn';
+  const isAlert = tone === 'danger' || tone === 'warn';
   return (
     <View
       className={clsx(
@@ -23,7 +23,7 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
         TONES[tone].tintClass,
       )}
     >
-      <Icon icon={icon ?? (isProblem ? TriangleAlertIcon : InfoIcon)} color={TONES[tone].color} />
+      <Icon icon={icon ?? (isAlert ? TriangleAlertIcon : InfoIcon)} color={TONES[tone].color} />
       <View className="flex-1">
         <Typography role={tone === 'danger' ? 'alert' : undefined}>{message}</Typography>
         {action && (

@@ -2,28 +2,15 @@ import { formatDuration, MINUTE_MS } from '@sidetowel/shared';
 import { clsx } from 'clsx';
 import pluralize from 'pluralize';
 import { Pressable } from 'react-native';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useNow } from '../../hooks/useNow';
 import { useIsOnline, useUnsentRuns } from '../../hooks/useQueuedRuns';
 import { Icon } from '../Icon';
 import { ChevronRightIcon, CloudAlertIcon, CloudOffIcon, RefreshCwIcon } from '../icons';
 import { getUsableData, type QueryResult } from '../QueryFallback';
-import { Spinner } from '../Spinner';
 import { Typography } from '../Typography';
-
-/** Requests faster than this show no indicator, so that the screen does not flicker. */
-const SLOW_REQUEST_MS = 800;
-
-function useIsSlow(isPending: boolean): boolean {
-  return useDebouncedValue(isPending, SLOW_REQUEST_MS, false) && isPending;
-}
-
-/** Shown beside cached data while a slow refetch is under way. */
-export function RefreshSpinner({ query }: { query: QueryResult }) {
-  const isSlow = useIsSlow(query.isFetching && query.currentData !== undefined);
-  return isSlow ? <Spinner label="Refreshing" /> : null;
-}
+import { HEADER_MAX_FONT_SCALE } from './ScreenFrame';
+import { useIsSlow } from './useIsSlow';
 
 const formatRunCount = (count: number) => pluralize('run', count, true);
 
@@ -78,7 +65,12 @@ export function ConnectionBanner({ query }: { query?: QueryResult }) {
       )}
     >
       <Icon icon={content.icon} color="surface" />
-      <Typography variant="label" color="surface" className="flex-1">
+      <Typography
+        variant="label"
+        color="surface"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        className="flex-1"
+      >
         {content.text}
       </Typography>
       <Icon icon={ChevronRightIcon} color="surface" size="inline" />

@@ -3,6 +3,9 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS, SIZES } from '../../theme/tokens';
 
+/** A header does not scroll, so its large text must leave room for the content. */
+export const HEADER_MAX_FONT_SCALE = 1.3;
+
 /** Keeps a screen clear of the status bar and the keyboard, and narrows it on a tablet. */
 export function ScreenFrame({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();

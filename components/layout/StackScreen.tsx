@@ -5,11 +5,11 @@ import { IconButton } from '../IconButton';
 import { ChevronLeftIcon } from '../icons';
 import type { QueryResult } from '../QueryFallback';
 import { Typography } from '../Typography';
-import { ConnectionBanner, RefreshSpinner } from './ConnectionBanner';
-import { ScreenFrame } from './ScreenFrame';
+import { ConnectionBanner } from './ConnectionBanner';
+import { RefreshSpinner } from './RefreshSpinner';
+import { HEADER_MAX_FONT_SCALE, ScreenFrame } from './ScreenFrame';
 
-/** The header does not scroll, so large text must leave room for the content. */
-const HEADER_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+const HEADER_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
 
 export interface StackScreenProps {
   title: string;

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { QueryResult } from '../QueryFallback';
 import { Typography } from '../Typography';
-import { ConnectionBanner, RefreshSpinner } from './ConnectionBanner';
+import { ConnectionBanner } from './ConnectionBanner';
 import { InboxButton } from './InboxButton';
 import { LocationSwitcher } from './LocationSwitcher';
+import { RefreshSpinner } from './RefreshSpinner';
 import { ScreenFrame } from './ScreenFrame';
 
 /** A tab's screen. `query` is its main query, whose staleness the banner reports. */

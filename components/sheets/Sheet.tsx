@@ -57,7 +57,7 @@ export function Sheet({ title, isOpen, onClose, onClosed, children }: SheetProps
           style={{ paddingBottom: Math.max(bottom, SIZES.page) }}
         >
           <View className="-mb-1 -mr-3 flex-row items-center">
-            <Typography variant="heading" role="heading" className="flex-1" numberOfLines={3}>
+            <Typography variant="heading" role="heading" className="flex-1 py-2" numberOfLines={3}>
               {title}
             </Typography>
             <IconButton icon={XIcon} label="Close" color="steel" onPress={onClose} />

@@ -43,11 +43,11 @@ function planReading(
     : { value: limit + 3 * distance };
 }
 
-function planAnswer(item: TemplateItem, problemRate: number, random: () => number): AnswerInput {
+function planAnswer(item: TemplateItem, failureRate: number, random: () => number): AnswerInput {
   const itemId = item.id;
   if (item.type === 'text') return { itemId, value: 'Hudson Produce' };
-  if (item.type === 'temp') return { itemId, ...planReading(item, random() < problemRate, random) };
-  return random() < problemRate / 6
+  if (item.type === 'temp') return { itemId, ...planReading(item, random() < failureRate, random) };
+  return random() < failureRate / 6
     ? { itemId, skipReason: 'Out of supplies' }
     : { itemId, value: true };
 }
@@ -60,7 +60,7 @@ export function planRun(
   seed: string,
 ): PlannedRun | null {
   const random = createRandom(seed);
-  // Closing work is what a slipping kitchen drops first.
+  // The closing checklist is missed most often, so that the report has a clear worst task.
   const missRate = location.missRate * (task.title.startsWith('Closing') ? 3 : 0.7);
   if (random() < missRate) return null;
 

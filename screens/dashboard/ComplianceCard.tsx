@@ -14,11 +14,11 @@ import { Icon } from '../../components/Icon';
 import { ChevronRightIcon } from '../../components/icons';
 import { Typography } from '../../components/Typography';
 import { useAppNavigation } from '../../hooks/useNavigation';
-import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { useUser } from '../../hooks/useUser';
 import { formatDoneRatio, formatPercent, listNonzeroCounts } from '../compliance/compliance-text';
 import { useDrillDown } from '../compliance/useDrillDown';
-import { MIN_WIDTH_FOR_TWO_COLUMNS, type DashboardCardProps } from './dashboard-card';
+import type { DashboardCardProps } from './dashboard-card';
+import { useHasTwoColumns } from './useHasTwoColumns';
 
 function DailyBars({ dailyCounts, today }: Pick<Dashboard, 'dailyCounts' | 'today'>) {
   return (
@@ -65,7 +65,7 @@ function DoneBreakdown({ counts }: Pick<Dashboard, 'counts'>) {
 export function ComplianceCard({ dashboard, locationId }: DashboardCardProps) {
   const navigation = useAppNavigation();
   const canOpenReport = canManage(useUser());
-  const hasTwoColumns = useScaledWidth() >= MIN_WIDTH_FOR_TWO_COLUMNS;
+  const hasTwoColumns = useHasTwoColumns();
   const { counts, compliancePercent, dailyCounts, today } = dashboard;
   const openTasks = useDrillDown(today);
   const openWindowTasks = () => openTasks({ locationId, ...getWindowRange(DASHBOARD_WINDOW_DAYS) });

@@ -16,9 +16,9 @@ import { joinDetails } from '../../components/lists/ListRow';
 import { Typography } from '../../components/Typography';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppNavigation } from '../../hooks/useNavigation';
-import { useScaledWidth } from '../../hooks/useScaledWidth';
 import type { ColorName } from '../../theme/tokens';
-import { CARD_TITLES, MIN_WIDTH_FOR_TWO_COLUMNS, type DashboardCardProps } from './dashboard-card';
+import { CARD_TITLES, type DashboardCardProps } from './dashboard-card';
+import { useHasTwoColumns } from './useHasTwoColumns';
 
 type CounterName = keyof TaskCounters | 'expiringDocuments';
 
@@ -41,7 +41,7 @@ interface CounterCardProps {
 function CounterCard({ name, count, warning, onPress }: CounterCardProps) {
   const { icon, alertColor } = COUNTER_STYLES[name];
   const color = count > 0 ? alertColor : undefined;
-  const hasTwoColumns = useScaledWidth() >= MIN_WIDTH_FOR_TWO_COLUMNS;
+  const hasTwoColumns = useHasTwoColumns();
   return (
     <Card
       accessibilityLabel={joinDetails(`${CARD_TITLES[name]}: ${formatCount(count)}`, warning)}

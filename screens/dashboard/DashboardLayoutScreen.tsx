@@ -4,14 +4,10 @@ import {
   type DashboardCardId,
   type DashboardLayout,
 } from '@sidetowel/shared';
-import { Pressable, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { Icon } from '../../components/Icon';
-import { SquareCheckIcon, SquareIcon } from '../../components/icons';
 import { moveItem } from '../../components/reorder/reorder-math';
 import { ReorderList } from '../../components/reorder/ReorderList';
-import type { ReorderControls } from '../../components/reorder/ReorderRow';
 import { Typography } from '../../components/Typography';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useLocations } from '../../hooks/useLocations';
@@ -19,33 +15,7 @@ import { useSavedHandler } from '../../hooks/useSavedHandler';
 import { useUser } from '../../hooks/useUser';
 import { useSaveProfileMutation } from '../../store/endpoints/profile';
 import { CARD_TITLES } from './dashboard-card';
-
-interface LayoutRowProps extends ReorderControls {
-  id: DashboardCardId;
-  hidden: boolean;
-  onToggle(): void;
-}
-
-/** Tighter than `ListRow`, so that a title fits beside three controls on a small phone. */
-function LayoutRow({ id, hidden, onToggle, moveButtons, dragHandle }: LayoutRowProps) {
-  return (
-    <View className="flex-row items-center">
-      <Pressable
-        role="checkbox"
-        aria-checked={!hidden}
-        onPress={onToggle}
-        className="min-h-14 flex-1 flex-row items-center gap-2 py-2 pl-3 active:bg-flour"
-      >
-        <Icon icon={hidden ? SquareIcon : SquareCheckIcon} color={hidden ? 'steel' : 'stripe'} />
-        <Typography variant="bodyStrong" color={hidden ? 'steel' : 'iron'} className="flex-1">
-          {CARD_TITLES[id]}
-        </Typography>
-      </Pressable>
-      {moveButtons}
-      {dragHandle}
-    </View>
-  );
-}
+import { LayoutRow } from './LayoutRow';
 
 export function DashboardLayoutScreen() {
   const user = useUser();

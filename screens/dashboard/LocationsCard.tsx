@@ -15,6 +15,7 @@ import { useAppNavigation } from '../../hooks/useNavigation';
 import { formatLocationStatus, formatPercent, getPercentTone } from '../compliance/compliance-text';
 import { useDrillDown } from '../compliance/useDrillDown';
 import { CARD_TITLES, type DashboardCardProps } from './dashboard-card';
+import { useHasTwoColumns } from './useHasTwoColumns';
 
 const MAX_VISIBLE_LOCATIONS = 5;
 
@@ -26,6 +27,8 @@ function RankedLocationRow({
   onPress(): void;
 }) {
   const percent = getCompliancePercent(location.counts);
+  const tone = getPercentTone(percent);
+  const hasTwoColumns = useHasTwoColumns();
   return (
     <ListRow
       title={location.name}
@@ -34,16 +37,18 @@ function RankedLocationRow({
       onPress={onPress}
       trailing={
         <>
-          <View aria-hidden className="w-1/4">
-            <ProgressBar
-              fraction={(percent ?? 0) / 100}
-              label={CARD_TITLES.compliance}
-              tone={getPercentTone(percent)}
-            />
-          </View>
+          {hasTwoColumns && (
+            <View aria-hidden className="w-1/4">
+              <ProgressBar
+                fraction={(percent ?? 0) / 100}
+                label={CARD_TITLES.compliance}
+                tone={tone}
+              />
+            </View>
+          )}
           <Typography
             variant="value"
-            color={getPercentTone(percent) === 'danger' ? 'danger' : 'iron'}
+            color={tone === 'danger' ? 'danger' : 'iron'}
             className="min-w-12 text-right"
           >
             {formatPercent(percent)}

@@ -26,16 +26,18 @@ export function ReminderRow({ reminder, onPress }: { reminder: Reminder; onPress
     >
       <IconTile icon={KIND_APPEARANCES[kind].icon} tone={tone} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Typography variant="label" color={TONES[tone].color} className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Typography variant="label" color={TONES[tone].color} className="shrink">
             {text.label}
           </Typography>
-          <Typography variant="caption" color="steel">
-            {formatTime(createdAt, timeZone)}
-          </Typography>
-          {readAt === null && (
-            <View role="img" aria-label="Unread" className="h-2.5 w-2.5 rounded-full bg-stripe" />
-          )}
+          <View className="flex-row items-center gap-2">
+            <Typography variant="caption" color="steel">
+              {formatTime(createdAt, timeZone)}
+            </Typography>
+            {readAt === null && (
+              <View role="img" aria-label="Unread" className="h-2.5 w-2.5 rounded-full bg-stripe" />
+            )}
+          </View>
         </View>
         <Typography variant={readAt === null ? 'bodyStrong' : 'body'} numberOfLines={3}>
           {text.subject}

@@ -2,7 +2,6 @@ import {
   findLimitViolation,
   formatLimits,
   formatLimitViolation,
-  formatTemperature,
   type Answer,
   type TemplateItem,
 } from '@sidetowel/shared';
@@ -10,16 +9,13 @@ import { View } from 'react-native';
 import { ITEM_TYPE_ICONS } from '../../components/domain-icons';
 import { FileRow } from '../../components/files/FileRow';
 import { Icon } from '../../components/Icon';
-import {
-  ChartLineIcon,
-  CheckIcon,
-  CircleSlashIcon,
-  TriangleAlertIcon,
-} from '../../components/icons';
+import { ChartLineIcon } from '../../components/icons';
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
 import { Typography } from '../../components/Typography';
 import { useUser } from '../../hooks/useUser';
 import type { ViewableFile } from '../../services/attachment-uri';
+import { CHECKED_ROW_PROPS, getSkippedRowProps } from '../task-run/item-row-props';
+import { ReadingRow } from '../task-run/ReadingRow';
 
 interface AnswerRowProps {
   item: TemplateItem;
@@ -28,7 +24,7 @@ interface AnswerRowProps {
   onOpenChart?(): void;
 }
 
-function ReadingRow({
+function RecordedReading({
   item,
   answer,
   fahrenheit,
@@ -38,23 +34,17 @@ function ReadingRow({
   const violation = findLimitViolation(fahrenheit, item);
   return (
     <>
-      <ListRow
+      <ReadingRow
         title={item.label}
         subtitle={joinDetails(
           violation && formatLimitViolation(fahrenheit, violation, tempUnit),
           formatLimits(item, tempUnit),
         )}
-        icon={violation ? TriangleAlertIcon : ITEM_TYPE_ICONS.temp}
-        tone={violation ? 'danger' : 'safe'}
+        fahrenheit={fahrenheit}
+        unit={tempUnit}
+        isOutOfRange={violation !== null}
+        trailing={onOpenChart && <Icon icon={ChartLineIcon} color="steel" size="inline" />}
         onPress={onOpenChart}
-        trailing={
-          <>
-            <Typography variant="value" color={violation ? 'danger' : 'iron'}>
-              {formatTemperature(fahrenheit, tempUnit)}
-            </Typography>
-            {onOpenChart && <Icon icon={ChartLineIcon} color="steel" size="inline" />}
-          </>
-        }
       />
       {answer?.correctiveNote ? (
         <View className="mx-4 mb-3 rounded-input bg-linen p-3">
@@ -74,17 +64,9 @@ export function AnswerRow(props: AnswerRowProps) {
   const title = item.label;
   if (photo) return <FileRow file={photo} title={title} />;
   if (answer?.skipReason)
-    return (
-      <ListRow
-        title={title}
-        subtitle={joinDetails("Couldn't do", answer.skipReason)}
-        icon={CircleSlashIcon}
-        tone="warn"
-      />
-    );
-  if (typeof value === 'number') return <ReadingRow {...props} fahrenheit={value} />;
-  if (value === true)
-    return <ListRow title={title} subtitle="Checked" icon={CheckIcon} tone="safe" />;
+    return <ListRow title={title} {...getSkippedRowProps(answer.skipReason)} />;
+  if (typeof value === 'number') return <RecordedReading {...props} fahrenheit={value} />;
+  if (value === true) return <ListRow title={title} {...CHECKED_ROW_PROPS} />;
   return (
     <ListRow
       title={title}

@@ -1,82 +1,92 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { canManage, formatDateTime, type Task } from '@sidetowel/shared';
+import { canManage, type Task } from '@sidetowel/shared';
 import { ActionButton } from '../../components/ActionButton';
-import { RotateCcwIcon, UserIcon } from '../../components/icons';
+import { RotateCcwIcon } from '../../components/icons';
 import { FallbackScreen } from '../../components/layout/FallbackScreen';
 import { ScreenFooter } from '../../components/layout/ScreenFrame';
 import { ScrollContent } from '../../components/layout/scrolling';
-import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { getUsableData, QueryFallback } from '../../components/QueryFallback';
+import { Notice } from '../../components/Notice';
+import { getUsableData, QueryFallback, type QueryResult } from '../../components/QueryFallback';
 import { useAppNavigation } from '../../hooks/useNavigation';
-import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
 import { useQueuedRuns } from '../../hooks/useQueuedRuns';
 import { useUser } from '../../hooks/useUser';
-import { evaluateQueuedAnswers } from '../../services/sync/apply-queue';
 import { useGetRunRecordQuery } from '../../store/endpoints/tasks';
 import { SyncStatusCard } from '../sync/SyncStatusCard';
 import { TaskFrame } from '../task-run/TaskFrame';
-import { RunAnswers } from './RunAnswers';
+import { AuthorRow } from './AuthorRow';
+import { LocalRun } from './LocalRun';
 import { StoredRun } from './StoredRun';
 
 /** Photos arrive after their run, and a correction can arrive at any time. */
 const RECORD_POLL_INTERVAL_MS = 15_000;
 
+/** Until the record has loaded, the cached `task` still says who completed it and when. */
+function RecordFallback({ task, query }: { task?: Task; query: QueryResult }) {
+  return (
+    <>
+      {task?.completedAt && task.completedByName ? (
+        <RowGroup>
+          <AuthorRow
+            run={{
+              authorName: task.completedByName,
+              submittedAt: task.completedAt,
+              timeZone: task.timeZone,
+            }}
+          />
+        </RowGroup>
+      ) : null}
+      <QueryFallback query={query} />
+    </>
+  );
+}
+
 /** A run's record from the server, or from this phone's queue until the server has it. */
 export function RunRecordView({ runId, task }: { runId: string; task?: Task }) {
   const navigation = useAppNavigation();
-  const now = useNow();
   const user = useUser();
-  const queuedRun = useQueuedRuns().find(({ run }) => run.id === runId);
+  const queuedRuns = useQueuedRuns();
+  const queuedRun = queuedRuns.find(({ run }) => run.id === runId);
   const isOnServer = !queuedRun || queuedRun.receipt !== null;
   const query = useGetRunRecordQuery(
     isOnServer ? runId : skipToken,
     usePolling(RECORD_POLL_INTERVAL_MS),
   );
   const record = getUsableData(query);
-  const heading = record ?? queuedRun?.task ?? task;
-  if (!heading) return <FallbackScreen title="Run" query={query} />;
+  const taskSummary = record ?? queuedRun?.task ?? task;
+  if (!taskSummary) return <FallbackScreen title="Run" query={query} />;
 
-  const authorName = queuedRun ? user.name : task?.completedByName;
-  const submittedAt = queuedRun?.run.submittedAt ?? task?.completedAt;
-  const isTaskResult =
-    record &&
-    !record.corrected &&
-    (record.outcome === 'counted' || record.outcome === 'correction');
+  const knownRuns = [...(record?.otherRuns ?? []), ...queuedRuns.map(({ run }) => run)];
+  const correction = knownRuns.find(run => run.correctsRunId === runId);
+  const isCorrectable =
+    !correction && (record?.outcome === 'counted' || record?.outcome === 'correction');
+
+  function renderRun() {
+    if (record) return <StoredRun record={record} localFiles={queuedRun?.files ?? []} />;
+    if (queuedRun) return <LocalRun queuedRun={queuedRun} />;
+    return <RecordFallback task={task} query={query} />;
+  }
 
   return (
-    <TaskFrame task={heading} query={queuedRun ? undefined : query}>
+    <TaskFrame task={taskSummary} query={queuedRun ? undefined : query}>
       <ScrollContent query={isOnServer ? query : undefined}>
         {queuedRun && queuedRun.syncState !== 'synced' && (
           <SyncStatusCard queuedRun={queuedRun} onDiscarded={navigation.goBack} />
         )}
-        {record ? (
-          <StoredRun record={record} localFiles={queuedRun?.files ?? []} now={now} />
-        ) : (
-          <>
-            <RowGroup>
-              {authorName && submittedAt ? (
-                <ListRow
-                  title={authorName}
-                  subtitle={`Submitted ${formatDateTime(submittedAt, heading.timeZone, now)}`}
-                  icon={UserIcon}
-                />
-              ) : null}
-            </RowGroup>
-            {queuedRun ? (
-              <RunAnswers
-                items={queuedRun.task.items}
-                answers={evaluateQueuedAnswers(queuedRun).answers}
-                files={queuedRun.files}
-              />
-            ) : (
-              <QueryFallback query={query} />
-            )}
-          </>
+        {correction && (
+          <Notice
+            tone="brand"
+            message="A correction replaces these answers."
+            action={{
+              label: 'See the correction',
+              onPress: () => navigation.push('RunRecord', { runId: correction.id }),
+            }}
+          />
         )}
+        {renderRun()}
       </ScrollContent>
-      {isTaskResult && canManage(user) && (
+      {isCorrectable && canManage(user) && (
         <ScreenFooter>
           <ActionButton
             label="Reopen to correct"

@@ -1,17 +1,11 @@
-import {
-  formatDateTime,
-  type RunOutcome,
-  type RunRecord,
-  type RunSummary,
-} from '@sidetowel/shared';
-import { UserIcon } from '../../components/icons';
-import { joinDetails, ListRow } from '../../components/lists/ListRow';
+import type { RunOutcome, RunRecord } from '@sidetowel/shared';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { Notice } from '../../components/Notice';
 import { RunFlagBadges } from '../../components/RunFlagBadges';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import type { LocalFile } from '../../services/local-file';
+import { AuthorRow } from './AuthorRow';
 import { RunAnswers } from './RunAnswers';
 
 const OUTCOME_EXPLANATIONS: Partial<Record<RunOutcome, string>> = {
@@ -20,29 +14,14 @@ const OUTCOME_EXPLANATIONS: Partial<Record<RunOutcome, string>> = {
   after_miss: 'This was recorded after the task was missed. The task stays missed.',
 };
 
-function AuthorRow({ run, now, onPress }: { run: RunSummary; now: number; onPress?(): void }) {
-  const submittedText = formatDateTime(run.submittedAt, run.timeZone, now);
-  const receivedText = formatDateTime(run.receivedAt, run.timeZone, now);
-  const subtitle = joinDetails(
-    `Submitted ${submittedText}`,
-    receivedText !== submittedText && `Received ${receivedText}`,
-  );
-  return (
-    <ListRow title={run.authorName} subtitle={subtitle} icon={UserIcon} onPress={onPress}>
-      <RunFlagBadges run={run} />
-    </ListRow>
-  );
-}
-
 interface StoredRunProps {
   record: RunRecord;
   /** This phone's own copies, which are shown in place of the server's. */
   localFiles: LocalFile[];
-  now: number;
 }
 
 /** A run as the server has it. */
-export function StoredRun({ record, localFiles, now }: StoredRunProps) {
+export function StoredRun({ record, localFiles }: StoredRunProps) {
   const navigation = useAppNavigation();
   const explanation = record.reason
     ? `Reason for the correction: ${record.reason}`
@@ -50,7 +29,9 @@ export function StoredRun({ record, localFiles, now }: StoredRunProps) {
   return (
     <>
       <RowGroup>
-        <AuthorRow run={record} now={now} />
+        <AuthorRow run={record}>
+          <RunFlagBadges run={record} />
+        </AuthorRow>
       </RowGroup>
       {explanation ? <Notice message={explanation} /> : null}
       <RunAnswers
@@ -67,9 +48,10 @@ export function StoredRun({ record, localFiles, now }: StoredRunProps) {
           <AuthorRow
             key={run.id}
             run={run}
-            now={now}
             onPress={() => navigation.push('RunRecord', { runId: run.id })}
-          />
+          >
+            <RunFlagBadges run={run} />
+          </AuthorRow>
         ))}
       </RowGroup>
     </>

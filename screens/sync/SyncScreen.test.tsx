@@ -13,7 +13,7 @@ test('a run submitted offline is listed with why it waits', async () => {
   await app.submitReading('38');
   await app.press('Offline. 1 run is saved on this phone.');
   expect(screen.getByText('Pending sync')).toBeOnTheScreen();
-  expect(screen.getByText(/Sending starts when you have a signal/)).toBeOnTheScreen();
+  expect(screen.getByText(/sent when the signal returns/)).toBeOnTheScreen();
 });
 
 describe('a run whose five retries have failed', () => {

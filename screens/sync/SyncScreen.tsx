@@ -1,24 +1,44 @@
 import { formatDateTime } from '@sidetowel/shared';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CloudCheckIcon, CloudOffIcon } from '../../components/icons';
 import { ScrollContent } from '../../components/layout/scrolling';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { joinDetails, ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
 import { Notice } from '../../components/Notice';
 import { StatusMessage } from '../../components/StatusMessage';
+import { SyncBadge } from '../../components/tasks/SyncBadge';
 import { getTaskTitle } from '../../components/tasks/task-text';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppNavigation } from '../../hooks/useNavigation';
 import { useNow } from '../../hooks/useNow';
 import { useIsOnline, useUnsentRuns } from '../../hooks/useQueuedRuns';
+import type { QueuedRun } from '../../services/sync/queued-run';
 import { SyncStatusCard } from './SyncStatusCard';
 
-export function SyncScreen() {
+function UnsentRunRow({ queuedRun, children }: { queuedRun: QueuedRun; children?: ReactNode }) {
   const navigation = useAppNavigation();
   const now = useNow();
+  const { run, task } = queuedRun;
+  const location = useLocations().locationsById.get(task.locationId);
+  return (
+    <ListRow
+      title={getTaskTitle(task)}
+      subtitle={joinDetails(location?.name, formatDateTime(run.submittedAt, task.timeZone, now))}
+      onPress={() => navigation.navigate('RunRecord', { runId: run.id })}
+    >
+      {children}
+    </ListRow>
+  );
+}
+
+export function SyncScreen() {
   const isOnline = useIsOnline();
   const unsentRuns = useUnsentRuns();
-  const { locationsById } = useLocations();
+  // The offline notice explains these, so each needs only a row.
+  const offlineRuns = unsentRuns.filter(({ syncState }) => !isOnline && syncState === 'local');
+  const otherRuns = unsentRuns.filter(queuedRun => !offlineRuns.includes(queuedRun));
 
   return (
     <StackScreen title="Sync" subtitle="Runs saved on this phone">
@@ -37,23 +57,22 @@ export function SyncScreen() {
             message="A run that you submit without a signal waits here until it is on the server."
           />
         )}
-        {unsentRuns.map(queuedRun => {
-          const { run, task } = queuedRun;
-          return (
-            <SyncStatusCard key={run.id} queuedRun={queuedRun}>
-              <View className="-mx-4 -my-2">
-                <ListRow
-                  title={getTaskTitle(task)}
-                  subtitle={joinDetails(
-                    locationsById.get(task.locationId)?.name,
-                    formatDateTime(run.submittedAt, task.timeZone, now),
-                  )}
-                  onPress={() => navigation.navigate('RunRecord', { runId: run.id })}
-                />
+        {otherRuns.map(queuedRun => (
+          <SyncStatusCard key={queuedRun.run.id} queuedRun={queuedRun}>
+            <View className="-mx-4 -my-2">
+              <UnsentRunRow queuedRun={queuedRun} />
+            </View>
+          </SyncStatusCard>
+        ))}
+        <RowGroup>
+          {offlineRuns.map(queuedRun => (
+            <UnsentRunRow key={queuedRun.run.id} queuedRun={queuedRun}>
+              <View className="flex-row pt-1.5">
+                <SyncBadge syncState={queuedRun.syncState} />
               </View>
-            </SyncStatusCard>
-          );
-        })}
+            </UnsentRunRow>
+          ))}
+        </RowGroup>
       </ScrollContent>
     </StackScreen>
   );

@@ -13,15 +13,15 @@ import { listPendingFiles, type QueuedRun } from '../../services/sync/queued-run
 
 function describeSyncState(queuedRun: QueuedRun, isOnline: boolean): string {
   const fileCount = listPendingFiles(queuedRun).length;
-  const whatIsWaiting = queuedRun.receipt
+  const pendingText = queuedRun.receipt
     ? `The answers are sent. ${pluralize('file', fileCount, true)} ${pluralize('is', fileCount)} still on this phone.`
     : 'This run is saved on this phone.';
   if (queuedRun.syncState === 'refused')
-    return `${whatIsWaiting} Sending has stopped: ${queuedRun.errorMessage}`;
-  if (!isOnline) return `${whatIsWaiting} Sending starts when you have a signal.`;
+    return `${pendingText} Sending has stopped: ${queuedRun.errorMessage}`;
+  if (!isOnline) return `${pendingText} Sending starts when you have a signal.`;
   if (queuedRun.syncState === 'failed')
-    return `${whatIsWaiting} The server did not answer. Sending starts again as soon as it does.`;
-  return `${whatIsWaiting} ${queuedRun.errorMessage ? 'The server is not answering, so the app keeps trying.' : 'Sending now.'}`;
+    return `${pendingText} The server did not answer. Sending starts again as soon as it does.`;
+  return `${pendingText} ${queuedRun.errorMessage ? 'The server is not answering, so the app keeps trying.' : 'Sending now.'}`;
 }
 
 interface SyncStatusCardProps {

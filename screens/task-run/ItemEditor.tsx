@@ -1,3 +1,4 @@
+import { RUN_FLAG_LABELS } from '@sidetowel/shared';
 import { ActionButton } from '../../components/ActionButton';
 import { TextField } from '../../components/forms/TextField';
 import { ItemCard, type ItemEditorProps } from './ItemCard';
@@ -15,7 +16,7 @@ export function hasEditor({ item, answer }: ItemState): boolean {
 function SkipEditor({ state, flow }: ItemEditorProps) {
   const { item, answer } = state;
   return (
-    <ItemCard state={state} badge={{ label: "Couldn't do", tone: 'warn' }}>
+    <ItemCard state={state} badge={{ label: RUN_FLAG_LABELS.skipped, tone: 'warn' }}>
       <NoteEditor
         question="What stopped you?"
         explanation="A reason is required. Your manager will see it."

@@ -1,16 +1,16 @@
 import {
   formatLimits,
-  formatTemperature,
   isAnswerOutOfRange,
+  RUN_FLAG_LABELS,
   type TemperatureUnit,
 } from '@sidetowel/shared';
-import { ITEM_TYPE_ICONS } from '../../components/domain-icons';
 import { FileImage } from '../../components/files/FileImage';
 import { IconButton } from '../../components/IconButton';
-import { CheckIcon, CircleSlashIcon, SquareIcon, TriangleAlertIcon } from '../../components/icons';
+import { CircleSlashIcon, SquareIcon } from '../../components/icons';
 import { joinDetails, ListRow, type ListRowProps } from '../../components/lists/ListRow';
-import { Typography } from '../../components/Typography';
 import { toAnswerInput } from '../../services/drafts/run-draft';
+import { CHECKED_ROW_PROPS, getSkippedRowProps, getUnansweredRowProps } from './item-row-props';
+import { ReadingRow } from './ReadingRow';
 import type { ItemState } from './run-progress';
 import type { RunFlow } from './useRunFlow';
 
@@ -22,14 +22,8 @@ export interface ItemRowProps extends Pick<
   unit: TemperatureUnit;
 }
 
-function describeAnswer({ item, answer }: ItemState, unit: TemperatureUnit): Partial<ListRowProps> {
-  if (answer.skipReason !== null) {
-    return {
-      icon: CircleSlashIcon,
-      tone: 'warn',
-      subtitle: joinDetails("Couldn't do", answer.skipReason),
-    };
-  }
+function getAnsweredRowProps({ item, answer }: ItemState): Partial<ListRowProps> {
+  if (answer.skipReason !== null) return getSkippedRowProps(answer.skipReason);
   if (answer.photo) {
     return {
       subtitle: 'Photo added',
@@ -38,41 +32,50 @@ function describeAnswer({ item, answer }: ItemState, unit: TemperatureUnit): Par
       ),
     };
   }
-  if (item.type === 'check') return { icon: CheckIcon, tone: 'safe', subtitle: 'Checked' };
+  return item.type === 'check' ? CHECKED_ROW_PROPS : { tone: 'safe', subtitle: answer.text };
+}
 
-  const { value } = toAnswerInput(item, answer, unit);
-  if (typeof value !== 'number') return { tone: 'safe', subtitle: answer.text };
-  const isOutOfRange = isAnswerOutOfRange(item, { value });
-  const trailing = (
-    <Typography variant="value" color={isOutOfRange ? 'danger' : 'iron'}>
-      {formatTemperature(value, unit)}
-    </Typography>
-  );
-  return isOutOfRange
-    ? {
-        icon: TriangleAlertIcon,
-        tone: 'danger',
-        subtitle: joinDetails('Out of range', answer.correctiveNote),
-        trailing,
-      }
-    : { tone: 'safe', subtitle: formatLimits(item, unit), trailing };
+function getErrorRowProps(
+  { error, isAnswered, serverError }: ItemState,
+  hasTriedSubmit: boolean,
+): Partial<ListRowProps> {
+  const message = error && (isAnswered || hasTriedSubmit) ? error.message : serverError;
+  return message ? { subtitle: message, subtitleColor: 'danger', tone: 'danger' } : {};
 }
 
 /** An item that is not open. A checkbox toggles in place; any other item opens its card. */
 export function ItemRow({ state, unit, ...flow }: ItemRowProps) {
-  const { item, answer, error, isAnswered, serverError } = state;
-  const errorMessage = error && (isAnswered || flow.hasTriedSubmit) ? error.message : serverError;
+  const { item, answer, isAnswered } = state;
+  const errorProps = getErrorRowProps(state, flow.hasTriedSubmit);
+  const { value } = toAnswerInput(item, answer, unit);
 
+  if (typeof value === 'number') {
+    const isOutOfRange = isAnswerOutOfRange(item, { value });
+    const subtitle = isOutOfRange
+      ? joinDetails(RUN_FLAG_LABELS.outOfRange, answer.correctiveNote)
+      : formatLimits(item, unit);
+    return (
+      <ReadingRow
+        title={item.label}
+        subtitle={subtitle}
+        fahrenheit={value}
+        unit={unit}
+        isOutOfRange={isOutOfRange}
+        {...errorProps}
+        onPress={() => flow.focusItem(state)}
+      />
+    );
+  }
+
+  const unansweredProps = getUnansweredRowProps(item, unit);
   const rowProps: ListRowProps = {
-    title: item.label,
-    icon: item.type === 'check' ? SquareIcon : ITEM_TYPE_ICONS[item.type],
-    subtitle: joinDetails(
-      item.type === 'temp' && formatLimits(item, unit),
-      item.type === 'check' && 'Tap to check',
-      !item.required && 'Optional',
-    ),
-    ...(isAnswered && describeAnswer(state, unit)),
-    ...(errorMessage && { subtitle: errorMessage, subtitleColor: 'danger', tone: 'danger' }),
+    ...unansweredProps,
+    ...(item.type === 'check' && {
+      icon: SquareIcon,
+      subtitle: joinDetails('Tap to check', unansweredProps.subtitle),
+    }),
+    ...(isAnswered && getAnsweredRowProps(state)),
+    ...errorProps,
   };
   if (item.type !== 'check' || answer.skipReason !== null)
     return <ListRow {...rowProps} onPress={() => flow.focusItem(state)} />;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { UserPlusIcon } from '../../components/icons';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { ANY_ROLE_LABELS } from '../../components/tasks/task-text';
 import { useAsyncAction, useFeedback } from '../../hooks/useFeedback';
 import { useLocationMembers } from '../../hooks/useLocationMembers';
 import { useAssignTaskMutation } from '../../store/endpoints/tasks';
@@ -16,6 +17,9 @@ export function ReassignButton({ task }: { task: Task }) {
     const { assigneeName } = await assignTask({ id: task.id, assigneeId }).unwrap();
     showToast(assigneeName ? `Assigned to ${assigneeName}` : 'Unassigned');
   });
+  const unassignedLabel = task.assigneeRole
+    ? ANY_ROLE_LABELS[task.assigneeRole]
+    : 'No one in particular';
   const memberOptions = members.map(({ id, name, role }) => ({
     value: id,
     label: name,
@@ -29,7 +33,7 @@ export function ReassignButton({ task }: { task: Task }) {
         title="Assign this task"
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        options={[{ value: null, label: 'No one in particular' }, ...memberOptions]}
+        options={[{ value: null, label: unassignedLabel }, ...memberOptions]}
         selectedValues={[task.assigneeId]}
         onSelect={reassign}
       />

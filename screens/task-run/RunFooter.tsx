@@ -16,13 +16,13 @@ function SubmitControls({ flow }: { flow: RunFlow }) {
   if (isEditing && !focused.error && flow.hasNextStep)
     return <ActionButton label="Next" onPress={flow.advance} />;
 
-  // An open card with a problem is the blocker to name, even if an earlier item is unanswered.
-  const hasOpenProblem = isEditing && focused.isAnswered && focused.error !== null;
-  const blocker = describeBlocker(draft, hasOpenProblem ? [focused] : states);
+  // The focused item's error is the blocker to name, even if an earlier item is unanswered.
+  const hasFocusedError = isEditing && focused.isAnswered && focused.error !== null;
+  const blocker = describeBlocker(draft, hasFocusedError ? [focused] : states);
   if (!blocker) return <ActionButton label="Submit" onPress={flow.submitRun} />;
   return (
     <>
-      {hasOpenProblem || flow.hasTriedSubmit ? (
+      {hasFocusedError || flow.hasTriedSubmit ? (
         <ErrorText message={blocker} className="justify-center" />
       ) : (
         <Typography variant="label" color="steel" className="text-center">
@@ -33,7 +33,7 @@ function SubmitControls({ flow }: { flow: RunFlow }) {
         label="Submit"
         variant="blocked"
         accessibilityHint={blocker}
-        onPress={hasOpenProblem ? flow.focusNote : flow.submitRun}
+        onPress={hasFocusedError ? flow.focusNote : flow.submitRun}
       />
     </>
   );

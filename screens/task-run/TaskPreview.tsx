@@ -1,17 +1,11 @@
-import {
-  formatLimits,
-  formatRelativeDate,
-  formatTime,
-  getLocalDate,
-  type TaskDetail,
-} from '@sidetowel/shared';
-import { ITEM_TYPE_ICONS } from '../../components/domain-icons';
+import { formatRelativeDate, formatTime, getLocalDate, type TaskDetail } from '@sidetowel/shared';
 import { ClockIcon } from '../../components/icons';
 import { ScrollContent } from '../../components/layout/scrolling';
-import { joinDetails, ListRow } from '../../components/lists/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { Notice } from '../../components/Notice';
 import { useUser } from '../../hooks/useUser';
+import { getUnansweredRowProps } from './item-row-props';
 
 /** A task that can be read but not yet run. */
 export function TaskPreview({ task, now }: { task: TaskDetail; now: number }) {
@@ -32,16 +26,7 @@ export function TaskPreview({ task, now }: { task: TaskDetail; now: number }) {
       {task.instructions ? <Notice message={task.instructions} /> : null}
       <RowGroup>
         {task.items.map(item => (
-          <ListRow
-            key={item.id}
-            title={item.label}
-            subtitle={joinDetails(
-              item.type === 'temp' && formatLimits(item, tempUnit),
-              !item.required && 'Optional',
-            )}
-            icon={ITEM_TYPE_ICONS[item.type]}
-            tone="neutral"
-          />
+          <ListRow key={item.id} {...getUnansweredRowProps(item, tempUnit)} tone="neutral" />
         ))}
       </RowGroup>
     </ScrollContent>

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { ItemState } from './run-progress';
 import type { RunFlow } from './useRunFlow';
@@ -34,20 +34,22 @@ export function useFocusScroll({ focus, focused, submitCount }: RunFlow) {
   const listRef = useRef<FlashListRef<ItemState>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [viewportHeight, setViewportHeight] = useState(0);
-  // A typed reading can add a note editor below itself, so it is no longer at the card's end.
-  const isEditingReading = Boolean(focus?.isKeypadOpen && focused?.isAnswered);
 
-  useEffect(() => {
-    const list = listRef.current;
-    if (!list || !isLoaded || viewportHeight === 0) return;
+  const scrollToFocus = useEffectEvent((list: FlashListRef<ItemState>) => {
     if (focus) {
+      // A typed reading can add a note editor below itself, so it is no longer at the card's end.
+      const isEditingReading = focus.isKeypadOpen && focused?.isAnswered;
       const prefersEnd = focus.prefersEnd && !isEditingReading;
       void scrollItemIntoView(list, { index: focus.index, viewportHeight, prefersEnd });
     } else if (submitCount > 0) {
       // No item has an error, so the blocker is the correction's reason, which is in the header.
       list.scrollToTop({ animated: true });
     }
-  }, [focus, isEditingReading, submitCount, isLoaded, viewportHeight]);
+  });
+
+  useEffect(() => {
+    if (listRef.current && isLoaded && viewportHeight > 0) scrollToFocus(listRef.current);
+  }, [focus, submitCount, isLoaded, viewportHeight]);
 
   return {
     listRef,

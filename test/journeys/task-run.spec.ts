@@ -109,6 +109,17 @@ test('a hardware keyboard enters a reading with a decimal comma', async ({ app, 
   expect((await getStoredRun(app, task)).answers).toMatchObject([{ value: 5.5 }]);
 });
 
+test('an out-of-range reading stays in view when the list gets shorter', async ({ app, page }) => {
+  await createTask(owner, location, { instructions: 'Wait for the probe to settle.\n'.repeat(6) });
+  await openTask(app, staff);
+  await app.pressKeys('45');
+  await expect(app.getField('Corrective action')).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await expect(app.getText('Wait for the probe')).not.toBeInViewport();
+  await expect(app.getField('Walk-in cooler, °F')).toBeInViewport({ ratio: 1 });
+});
+
 test('a pasted range gets a message that names the cause', async ({ app }) => {
   await createTask(owner, location);
   await openTask(app, staff);
@@ -172,6 +183,26 @@ test('a manager reopens a done task into a correcting run', async ({ app }) => {
   await expect(app.getText('Reason for the correction: Misread the probe')).toBeVisible();
   await expect(app.getRow('Sam Staff')).toContainText('Corrected');
   await expect(app.getRow('41 °F or below')).toContainText('36 °F');
+});
+
+test('a corrected record leads to its correction while that is unsent', async ({
+  app,
+  context,
+}) => {
+  await submitRun(staff, await createTask(owner, location));
+  await app.open(manager);
+  await app.openTab('Logs');
+  await app.openRow('Sam Staff');
+  await app.press('Reopen to correct');
+  await app.pressKeys('36');
+  await app.getField('Reason for the correction').fill('Misread the probe');
+  await context.setOffline(true);
+  await app.press('Submit');
+  await expect(app.getButton('See the correction')).toBeVisible();
+  await expect(app.getButton('Reopen to correct')).toBeHidden();
+  await app.press('See the correction');
+
+  await expect(app.getText('36 °F')).toBeVisible();
 });
 
 test('a manager reassigns a task, and the assignee filter finds it', async ({ app }) => {
