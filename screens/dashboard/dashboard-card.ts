@@ -6,9 +6,6 @@ export interface DashboardCardProps {
   locationId: string | undefined;
 }
 
-/** Below this scaled width, a word such as "documents" no longer fits in half a row. */
-export const MIN_WIDTH_FOR_TWO_COLUMNS = 240;
-
 export const CARD_TITLES: Record<DashboardCardId, string> = {
   compliance: 'Compliance',
   overdue: 'Overdue',
