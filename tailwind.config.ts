@@ -17,6 +17,21 @@ const toPixels = (value: number) => `${value}px`;
 const toColorVariables = (colors: Record<string, string>) =>
   Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--color-${name}`, value]));
 
+/** Each sets CSS variables on every element, which slows the resolution of every style. */
+const DISABLED_CORE_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 export default {
   content: {
     relative: true,
@@ -27,6 +42,7 @@ export default {
     ],
   },
   presets: [nativewindPreset],
+  corePlugins: Object.fromEntries(DISABLED_CORE_PLUGINS.map(name => [name, false])),
   theme: {
     colors: {
       // Android reads transparent black as no color at all, and then draws text in opaque black.

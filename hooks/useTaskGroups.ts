@@ -1,5 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { Task, TaskFilters, TaskGroup } from '@sidetowel/shared';
+import {
+  TASK_EQUALITY_FILTERS,
+  type Task,
+  type TaskFilters,
+  type TaskGroup,
+} from '@sidetowel/shared';
 import { useMemo } from 'react';
 import type { WithQueuedRun } from '../services/sync/apply-queue';
 import { useListTasksByGroupInfiniteQuery } from '../store/endpoints/tasks';
@@ -21,13 +26,7 @@ export interface GroupedTasks {
   count: number;
 }
 
-const EQUALITY_FILTER_NAMES = [
-  'locationId',
-  'templateId',
-  'equipmentId',
-  'assigneeId',
-  'category',
-] as const;
+const EQUALITY_FILTER_NAMES = ['locationId', ...TASK_EQUALITY_FILTERS] as const;
 const LOCAL_FILTER_NAMES: string[] = ['current', 'group', ...EQUALITY_FILTER_NAMES];
 
 function matchesFilters(task: Task, filters: TaskFilters): boolean {

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { canManage } from '@sidetowel/shared';
+import { useDeferredValue } from 'react';
 import { useUser } from '../hooks/useUser';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { LogsScreen } from '../screens/logs/LogsScreen';
@@ -15,10 +16,12 @@ const renderTabBar = (props: BottomTabBarProps) => <SlidingTabBar {...props} />;
 
 export function MainTabs() {
   const user = useUser();
+  // The task list mounts in the background once the dashboard is shown, so that it opens at once.
+  const isInitialRender = useDeferredValue(false, true);
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="Tasks" component={TasksScreen} />
+      <Tab.Screen name="Tasks" component={TasksScreen} options={{ lazy: isInitialRender }} />
       {canManage(user) && <Tab.Screen name="Templates" component={TemplatesScreen} />}
       <Tab.Screen name="Logs" component={LogsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />

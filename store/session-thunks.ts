@@ -7,6 +7,7 @@ import type { QueuedRun } from '../services/sync/queued-run';
 import { systemClock } from '../services/sync/sync-clock';
 import { api, cacheRestored } from './api';
 import type { AppThunk } from './create-store';
+import { invalidateLocationTasks } from './endpoints/tasks';
 import { clearQueryCache, readQueryCache } from './query-cache';
 import {
   SESSION_STORAGE_KEY,
@@ -16,19 +17,19 @@ import {
 } from './session-slice';
 import { queueChanged } from './sync-slice';
 
-function listAcknowledgedIds(runs: QueuedRun[]): string[] {
-  return runs.flatMap(({ run, receipt, uploadedFileIds }) =>
-    receipt ? [run.id, ...uploadedFileIds] : [],
-  );
+function listAcknowledgedIds({ run, receipt, uploadedFileIds }: QueuedRun): string[] {
+  return receipt ? [run.id, ...uploadedFileIds] : [];
 }
 
 const publishQueue =
   (runs: QueuedRun[]): AppThunk<void> =>
   (dispatch, getState) => {
-    const previousIds = new Set(listAcknowledgedIds(getState().sync.runs));
+    const previousIds = new Set(getState().sync.runs.flatMap(listAcknowledgedIds));
     dispatch(queueChanged(runs));
-    if (listAcknowledgedIds(runs).some(id => !previousIds.has(id)))
-      dispatch(api.util.invalidateTags(['Task', 'Run']));
+    const changedLocationIds = runs
+      .filter(queuedRun => listAcknowledgedIds(queuedRun).some(id => !previousIds.has(id)))
+      .map(({ task }) => task.locationId);
+    if (changedLocationIds.length > 0) dispatch(invalidateLocationTasks(changedLocationIds));
   };
 
 const startSessionServices =

@@ -59,7 +59,7 @@ input.text-transparent {
 [aria-hidden='true'][style*='display: none'],
 [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* On a phone, text in a row can shrink below its longest word. */

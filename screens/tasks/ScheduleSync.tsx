@@ -2,8 +2,11 @@ import { useEffect } from 'react';
 import { useCachedLocations } from '../../hooks/useCachedSchedules';
 import { useLocations } from '../../hooks/useLocations';
 import { useAppDispatch } from '../../hooks/useStore';
-import { api } from '../../store/api';
-import { useGetScheduleQuery, useGetScheduleRevisionQuery } from '../../store/endpoints/tasks';
+import {
+  invalidateLocationTasks,
+  useGetScheduleQuery,
+  useGetScheduleRevisionQuery,
+} from '../../store/endpoints/tasks';
 
 const SELECTED_POLL_INTERVAL_MS = 10_000;
 const UNSELECTED_POLL_INTERVAL_MS = 60_000;
@@ -33,8 +36,8 @@ function LocationScheduleSync({
     (schedule.isError || poll.data?.revision !== schedule.data?.revision);
 
   useEffect(() => {
-    if (isOutdated) dispatch(api.util.invalidateTags(['Task', 'Run']));
-  }, [dispatch, isOutdated]);
+    if (isOutdated) dispatch(invalidateLocationTasks([locationId]));
+  }, [dispatch, isOutdated, locationId]);
 
   return null;
 }

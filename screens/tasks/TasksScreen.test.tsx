@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@sidetowel/shared';
 import { screen } from '@testing-library/react-native';
 import { FAULTS } from '../../dev/fake-api/faults';
-import { buildTask, FAKE_USERS } from '../../dev/fake-api/seed-tables';
+import { buildTask, FAKE_LOCATIONS, FAKE_USERS } from '../../dev/fake-api/seed-tables';
+import { API_PATHS } from '../../services/api-paths';
 import { setUpScreenDriver } from '../../test/support/screen-driver';
 
 const TITLE = 'Walk-in cooler temp';
@@ -66,6 +67,15 @@ test('a refresh does not make a queued task look undone', async () => {
   expect(screen.getByRole('button', { name: 'Refreshed title' })).toHaveTextContent(
     /Sam Staff.*Pending sync/,
   );
+});
+
+test("a synced run refetches its own location's schedule and no other", async () => {
+  const countScheduleRequests = ({ id }) =>
+    app.api.listRequests('GET', API_PATHS.schedule(id)).length;
+  await app.openTask({}, FAKE_USERS.owner);
+  await app.submitReading('38');
+  expect(countScheduleRequests(FAKE_LOCATIONS.downtown)).toBe(2);
+  expect(countScheduleRequests(FAKE_LOCATIONS.riverside)).toBe(1);
 });
 
 test('polls that find no change write nothing to storage', async () => {

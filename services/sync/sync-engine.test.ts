@@ -65,6 +65,12 @@ describe('submitting', () => {
     expect([...device.storedValues.keys()]).toEqual([`queue/${staff.id}/${runId}`]);
   });
 
+  test('enqueueRun resolves before the run is published or sent', async () => {
+    await engine.enqueueRun(toRunSubmission(buildDraft(), new Date().toISOString()));
+    expect(queue).toEqual([]);
+    expect(api.requests).toEqual([]);
+  });
+
   test('a run that the device cannot store is rejected and never sent', async () => {
     device.isStorageFull = true;
     await expect(enqueueRun()).rejects.toThrow('The storage is full');

@@ -67,7 +67,8 @@ export class SyncEngine {
   /** Resolves once the run is stored on the device, and rejects if it cannot be. */
   async enqueueRun(submission: RunSubmission): Promise<void> {
     await this.queue.addRecord(submission);
-    this.handleChange();
+    // Deferred, so that the form closes before the lists render the run and its request starts.
+    this.options.clock.schedule(() => this.handleChange(), 0);
   }
 
   /** Tries every waiting or failed request now. Called on reconnect and on foreground. */

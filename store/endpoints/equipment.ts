@@ -36,7 +36,7 @@ export const equipmentApi = api.injectEndpoints({
     }),
     listEquipmentTasks: build.query<Page<Task>, TaskListQuery & { equipmentId: string }>({
       query: params => ({ url: API_PATHS.tasks, params }),
-      providesTags: ['Task'],
+      providesTags: ['Task', 'Run'],
     }),
     createEquipment: build.mutation<EquipmentDetail, CreateEquipmentInput>({
       query: data => ({ method: 'POST', url: API_PATHS.equipmentList, data }),

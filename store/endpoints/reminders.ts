@@ -12,7 +12,7 @@ import { api, CURSOR_PAGING } from '../api';
 export type PushRegistration = 'registered' | 'refused' | 'unavailable';
 
 /** A reminder says whether its task, document or service has since been dealt with. */
-const REMINDER_TAGS = ['Reminder', 'Task', 'Document', 'Service'] as const;
+const REMINDER_TAGS = ['Reminder', 'Task', 'Run', 'Document', 'Service'] as const;
 
 export const remindersApi = api.injectEndpoints({
   endpoints: build => ({

@@ -25,7 +25,7 @@ export const tasksApi = api.injectEndpoints({
   endpoints: build => ({
     getSchedule: build.query<LocationSchedule, string>({
       query: locationId => ({ url: API_PATHS.schedule(locationId) }),
-      providesTags: ['Task'],
+      providesTags: (_schedule, _error, locationId) => [{ type: 'Task', id: locationId }],
     }),
     getScheduleRevision: build.query<ScheduleRevision, string>({
       query: locationId => ({ url: API_PATHS.scheduleRevision(locationId) }),
@@ -56,11 +56,11 @@ export const tasksApi = api.injectEndpoints({
         const { data, error } = await sendRequest({ url: API_PATHS.tasks, params });
         return error ? { error } : { data: { ...(data as Page<Task>), counts, group } };
       },
-      providesTags: ['Task'],
+      providesTags: ['Task', 'Run'],
     }),
     getTask: build.query<TaskDetail, string>({
       query: id => ({ url: API_PATHS.task(id) }),
-      providesTags: ['Task'],
+      providesTags: ['Task', 'Run'],
     }),
     assignTask: build.mutation<TaskDetail, AssignTaskInput & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: API_PATHS.task(id), data }),
@@ -72,6 +72,14 @@ export const tasksApi = api.injectEndpoints({
     }),
   }),
 });
+
+/** Refetches every query that a new run can change, except the schedules of other locations. */
+export function invalidateLocationTasks(locationIds: string[]) {
+  return api.util.invalidateTags([
+    'Run',
+    ...locationIds.map(id => ({ type: 'Task' as const, id })),
+  ]);
+}
 
 export const {
   useGetScheduleQuery,
