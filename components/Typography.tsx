@@ -28,12 +28,11 @@ const COLOR_CLASSES: Partial<Record<ColorName, string>> = {
   danger: 'text-danger',
 };
 
-/** Such as "2:00 PM CT", "38 °F" and "5 items". */
-const QUANTITY_PATTERN = /\d ([AP]M( [A-Z]T)?|°[CF]|items|locations)\b/g;
+/** A number with its unit, such as "2:00 PM CT" or "38 °F", or the space before a separator. */
+const UNBREAKABLE_PATTERN = /\d ([AP]M( [A-Z]T)?|°[CF]|days?|items|locations)\b| ·/g;
 
-/** Keeps a line from breaking between a number and its unit. */
-function joinNumbersToUnits(text: string): string {
-  return text.replace(QUANTITY_PATTERN, quantity => quantity.replaceAll(' ', '\u00A0'));
+function insertNoBreakSpaces(text: string): string {
+  return text.replace(UNBREAKABLE_PATTERN, match => match.replaceAll(' ', '\u00A0'));
 }
 
 interface TypographyProps extends TextProps {
@@ -55,7 +54,7 @@ export function Typography({
       maxFontSizeMultiplier={maxScale}
       {...props}
     >
-      {typeof children === 'string' ? joinNumbersToUnits(children) : children}
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
     </Text>
   );
 }

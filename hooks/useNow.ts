@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@sidetowel/shared';
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 /** Epoch milliseconds. Updates on the minute, which is when every status changes. */
@@ -7,8 +7,9 @@ export function useNow(): number {
   const [now, setNow] = useState(() => Date.now());
 
   useEffect(() => {
-    // A transition, so that a key press can interrupt the render of every mounted screen.
-    const updateNow = () => startTransition(() => setNow(Date.now()));
+    // Not a transition: FlashList mutates its layout while rendering, so an interrupted render
+    // with another row count leaves it with indexes that are out of bounds.
+    const updateNow = () => setNow(Date.now());
     const timeout = setTimeout(updateNow, MINUTE_MS - (Date.now() % MINUTE_MS));
     // Timers do not run while the app is in the background.
     const subscription = AppState.addEventListener('change', updateNow);

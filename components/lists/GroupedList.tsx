@@ -5,6 +5,7 @@ import { useContentPadding, useRefreshControl } from '../layout/scrolling';
 import { getUsableData, QueryFallback } from '../QueryFallback';
 import { SectionTitle, type SectionTitleProps } from '../SectionTitle';
 import { Spinner } from '../Spinner';
+import { ListCell } from './ListCell';
 import { RowFrame } from './RowGroup';
 import { useNextPage, type PagedQueryResult } from './useNextPage';
 
@@ -102,6 +103,7 @@ export function GroupedList<Item extends { id: string }>({
           />
         )
       }
+      CellRendererComponent={ListCell}
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
       ListEmptyComponent={hasData ? emptyMessage : <QueryFallback query={query} />}
       ListFooterComponent={

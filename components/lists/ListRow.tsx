@@ -1,11 +1,16 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
 import type { ColorName } from '../../theme/tokens';
 import type { Tone } from '../../theme/tones';
 import { Icon, IconTile } from '../Icon';
 import { ChevronRightIcon, type LucideIcon } from '../icons';
 import { Typography } from '../Typography';
+
+// Below these scaled widths, the text would have too little room and break mid-word.
+const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
+const MIN_WIDTH_FOR_ICON = 260;
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -19,11 +24,18 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label'
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. It must not be a control: use `accessory`. */
   trailing?: ReactNode;
+  /** Replaces the chevron, and goes under the text where the row is narrow. */
+  badge?: ReactNode;
   /** A separate control at the end of the row. */
   accessory?: ReactNode;
   /** Shown under the subtitle. */
   children?: ReactNode;
   onPress?(): void;
+}
+
+/** Badges under a row's text. */
+export function BadgeLine({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap gap-1.5 pt-1.5">{children}</View>;
 }
 
 export function ListRow({
@@ -35,19 +47,22 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  badge,
   accessory,
   children,
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
+  const width = useScaledWidth();
+  const isBadgeTrailing = width >= MIN_WIDTH_FOR_TRAILING_BADGE;
   const rowClasses = clsx(
     'min-h-14 flex-row items-center gap-3 py-3 pl-4',
     accessory ? 'flex-1' : 'pr-4',
   );
-  const hasChevron = onPress && trailing === undefined && !accessory;
+  const hasChevron = onPress && trailing === undefined && !badge && !accessory;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && width >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1">
         <Typography variant="bodyStrong" numberOfLines={titleLineCount}>
           {title}
@@ -58,7 +73,9 @@ export function ListRow({
           </Typography>
         ) : null}
         {children}
+        {badge && !isBadgeTrailing ? <BadgeLine>{badge}</BadgeLine> : null}
       </View>
+      {isBadgeTrailing && badge}
       {hasChevron ? <Icon icon={ChevronRightIcon} color="steel" /> : trailing}
     </>
   );

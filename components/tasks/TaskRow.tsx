@@ -10,9 +10,7 @@ import {
   type TemperatureUnit,
 } from '@sidetowel/shared';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useNavigation';
-import { useScaledWidth } from '../../hooks/useScaledWidth';
 import { useSessionServices } from '../../hooks/useServices';
 import { useUser } from '../../hooks/useUser';
 import type { WithQueuedRun } from '../../services/sync/apply-queue';
@@ -21,7 +19,7 @@ import { ActionButton } from '../ActionButton';
 import { Badge } from '../Badge';
 import { CATEGORY_ICONS } from '../domain-icons';
 import { CheckIcon, TriangleAlertIcon } from '../icons';
-import { joinDetails, ListRow } from '../lists/ListRow';
+import { BadgeLine, joinDetails, ListRow } from '../lists/ListRow';
 import { SyncBadge } from './SyncBadge';
 import { getTaskTitle, listTaskDetails } from './task-text';
 
@@ -31,9 +29,6 @@ const STATUS_TONES: Record<TaskStatus, Tone> = {
   overdue: 'danger',
   missed: 'danger',
 };
-
-/** Below this scaled width, a badge goes under the title. */
-const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
 
 function renderResultBadge({ reading, outOfRange, skipped }: WithQueuedRun, unit: TemperatureUnit) {
   const readingLabel = reading === null ? null : formatTemperature(reading, unit);
@@ -78,14 +73,13 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
   const user = useUser();
   const { syncEngine } = useSessionServices();
   const { queuedRun, completedAt } = task;
-  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_TRAILING_BADGE;
   const hasFailed = queuedRun?.syncState === 'failed';
   const syncBadge = queuedRun && queuedRun.syncState !== 'synced' && (
     <SyncBadge syncState={queuedRun.syncState} />
   );
   const badge = renderBadge(task, now, user.tempUnit);
   const hasWideBadge = task.skipped || (task.outOfRange && task.reading === null);
-  const inlineBadge = (syncBadge || hasWideBadge || isNarrow) && badge;
+  const needsBadgeLine = Boolean(syncBadge) || hasWideBadge;
 
   return (
     <ListRow
@@ -98,7 +92,7 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
       )}
       icon={completedAt ? CheckIcon : CATEGORY_ICONS[task.category]}
       tone={STATUS_TONES[getTaskStatus(task, now)]}
-      trailing={inlineBadge ? null : badge}
+      badge={!needsBadgeLine && badge}
       accessory={
         hasFailed && (
           <ActionButton
@@ -112,11 +106,11 @@ export const TaskRow = memo(function TaskRow({ task, now, locationName }: TaskRo
       }
       onPress={() => navigation.navigate('Task', { taskId: task.id })}
     >
-      {(syncBadge || inlineBadge) && (
-        <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+      {needsBadgeLine && (
+        <BadgeLine>
           {syncBadge}
-          {inlineBadge}
-        </View>
+          {badge}
+        </BadgeLine>
       )}
     </ListRow>
   );

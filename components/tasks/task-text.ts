@@ -30,11 +30,11 @@ function getAssigneeLabel(
   return assigneeName ?? (assigneeRole && ANY_ROLE_LABELS[assigneeRole]);
 }
 
-/** When a task opens, if that is later today, or the item count of one that can be run now. */
+/** When a task opens, if that is later today, or the item count of an open, pending one. */
 function describeAvailability(task: Task, now: number): string | false {
   const { opensAt, timeZone, itemCount } = task;
   if (isTaskOpen(task, now))
-    return itemCount > 1 && getTaskStatus(task, now) !== 'missed' && `${itemCount} items`;
+    return itemCount > 1 && getTaskStatus(task, now) === 'pending' && `${itemCount} items`;
   const opensToday = getLocalDate(opensAt, timeZone) === getLocalDate(now, timeZone);
   return opensToday && `Opens\u00A0${formatTime(opensAt, timeZone)}`;
 }

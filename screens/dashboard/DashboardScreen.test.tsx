@@ -1,7 +1,7 @@
 import { createComplianceCounts } from '@sidetowel/shared';
 import { screen } from '@testing-library/react-native';
 import { createErrorFault } from '../../dev/fake-api/faults';
-import { FAKE_USERS } from '../../dev/fake-api/seed-tables';
+import { buildTask, FAKE_USERS } from '../../dev/fake-api/seed-tables';
 import { setUpScreenDriver } from '../../test/support/screen-driver';
 import { CARD_TITLES } from './dashboard-card';
 
@@ -54,6 +54,17 @@ test('staff cannot customize the dashboard', async () => {
   await app.open(FAKE_USERS.staff);
   expect(screen.getByText('Up next')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Customize dashboard')).not.toBeOnTheScreen();
+});
+
+test("Up next lists today's tasks before yesterday's overdue ones", async () => {
+  stubDashboard();
+  app.api.tables.tasks = [
+    buildTask({ title: 'Check of February 28', dueDate: '2027-02-28' }),
+    buildTask({ title: 'Check of March 1' }),
+  ];
+  await app.open(FAKE_USERS.staff);
+  const titles = screen.getAllByText(/^Check of/).map(({ props }) => props.children);
+  expect(titles).toEqual(['Check of March 1', 'Check of February 28']);
 });
 
 describe('customizing', () => {

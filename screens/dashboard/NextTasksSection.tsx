@@ -1,4 +1,11 @@
-import { formatDateTime, isTaskOpen, type TaskGroup } from '@sidetowel/shared';
+import {
+  formatDateTime,
+  getLocalDate,
+  getTaskStatus,
+  isTaskOpen,
+  type Task,
+  type TaskGroup,
+} from '@sidetowel/shared';
 import { useMemo } from 'react';
 import { CircleCheckIcon } from '../../components/icons';
 import { ListRow } from '../../components/lists/ListRow';
@@ -13,7 +20,11 @@ const MAX_VISIBLE_TASKS = 4;
 
 const UNFINISHED_GROUPS: TaskGroup[] = ['overdue', 'due_today', 'upcoming', 'later'];
 
-/** The tasks that can be run now, earliest due first. */
+function isOverdueFromEarlierDay(task: Task, now: number): boolean {
+  return getTaskStatus(task, now) === 'overdue' && task.dueDate < getLocalDate(now, task.timeZone);
+}
+
+/** The tasks that can be run now, earliest due first. Yesterday's go last, or they would hide today's. */
 export function NextTasksSection({ locationId, now }: { locationId: string; now: number }) {
   const navigation = useAppNavigation();
   const filters = useMemo(() => ({ locationId, current: true }), [locationId]);
@@ -23,7 +34,11 @@ export function NextTasksSection({ locationId, now }: { locationId: string; now:
   const unfinishedTasks = groups.flatMap(({ group, tasks }) =>
     UNFINISHED_GROUPS.includes(group) ? tasks : [],
   );
-  const openTasks = unfinishedTasks.filter(task => isTaskOpen(task, now));
+  const openTasks = unfinishedTasks
+    .filter(task => isTaskOpen(task, now))
+    .sort(
+      (a, b) => Number(isOverdueFromEarlierDay(a, now)) - Number(isOverdueFromEarlierDay(b, now)),
+    );
   const [nextTask] = unfinishedTasks;
 
   return (

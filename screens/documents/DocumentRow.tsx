@@ -36,7 +36,7 @@ export function DocumentRow({ document, today, locationName }: DocumentRowProps)
       subtitle={joinDetails(document.holderName, expiryText)}
       icon={DOCUMENT_KIND_ICONS[document.kind]}
       tone={tone}
-      trailing={<Badge label={DOCUMENT_STATUS_LABELS[status]} tone={tone} />}
+      badge={<Badge label={DOCUMENT_STATUS_LABELS[status]} tone={tone} />}
       onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
     >
       <RowCaption text={locationName} />

@@ -120,6 +120,11 @@ describe('with a reading entered', () => {
     expect(listStoredRuns()).toMatchObject([{ templateVersion: 1, answers: [{ value: 38 }] }]);
   });
 
+  test('a template edit adds a warning', async () => {
+    await changeTask(task, { templateVersion: 2, ...HOT_HOLDING });
+    expect(screen.getByText(/This task was changed after you started/)).toBeOnTheScreen();
+  });
+
   test("a coworker's completion keeps the form open, with a warning", async () => {
     await completeAsCoworker(task);
     expect(screen.getByText(/Maria Manager has just done this/)).toBeOnTheScreen();

@@ -17,12 +17,14 @@ import { TaskFrame } from './TaskFrame';
 import { TaskPreview } from './TaskPreview';
 import { useNewRunId } from './useNewRunId';
 
-function getWarning(task: TaskDetail, now: number): string | null {
+function getWarning(task: TaskDetail, draft: RunDraft, now: number): string | null {
   if (task.completedAt)
     return `${task.completedByName} has just done this. If you submit, yours is kept as a second entry.`;
-  return getTaskStatus(task, now) === 'missed'
-    ? 'This task was missed. You can still record it, and it stays missed.'
-    : null;
+  if (getTaskStatus(task, now) === 'missed')
+    return 'This task was missed. You can still record it, and it stays missed.';
+  if (draft.task.templateVersion !== task.templateVersion)
+    return 'This task was changed after you started. Submit it as it is, or discard your answers to get the new version.';
+  return null;
 }
 
 /** The run whose record replaces the form. The user's own unsent run takes precedence. */
@@ -73,7 +75,7 @@ function TaskContent({ taskId }: { taskId: string }) {
     <RunForm
       key={`${runId} ${draft.task.templateVersion}`}
       initialDraft={draft}
-      warning={recordedRunId === draft.runId ? null : getWarning(task, now)}
+      warning={recordedRunId === draft.runId ? null : getWarning(task, draft, now)}
       headerAction={headerAction}
       onEdited={setPinnedDraft}
     />

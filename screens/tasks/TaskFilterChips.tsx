@@ -48,13 +48,6 @@ export const TaskFilterChips = memo(function TaskFilterChips({
         value={filters.assigneeId}
         onChange={assigneeId => onChange({ ...filters, assigneeId })}
       />
-      <FilterChip
-        title="Status"
-        anyLabel="Any status"
-        options={GROUP_OPTIONS}
-        value={filters.group}
-        onChange={group => onChange({ ...filters, group })}
-      />
       {CATEGORIES.map(category => (
         <Chip
           key={category}
@@ -66,6 +59,13 @@ export const TaskFilterChips = memo(function TaskFilterChips({
           }
         />
       ))}
+      <FilterChip
+        title="Status"
+        anyLabel="Any status"
+        options={GROUP_OPTIONS}
+        value={filters.group}
+        onChange={group => onChange({ ...filters, group })}
+      />
     </ChipRow>
   );
 });

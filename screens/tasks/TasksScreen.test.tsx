@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@sidetowel/shared';
 import { screen } from '@testing-library/react-native';
+import { ListCell } from '../../components/lists/ListCell';
 import { FAULTS } from '../../dev/fake-api/faults';
 import { buildTask, FAKE_LOCATIONS, FAKE_USERS } from '../../dev/fake-api/seed-tables';
 import { API_PATHS } from '../../services/api-paths';
@@ -90,4 +91,11 @@ test('a row says when its task opens later today', async () => {
   app.api.tables.tasks = [buildTask({ opensAt: '2027-03-01T14:30:00Z' })];
   await app.openTaskList();
   expect(screen.getByText(/Opens 9:30 AM/)).toBeOnTheScreen();
+});
+
+test('a layout event from a row that a filter has removed is ignored', async () => {
+  await app.openTaskList();
+  const { onLayout } = screen.UNSAFE_getAllByType(ListCell).at(-1).children[0].props;
+  await app.press('Cleaning', 'checkbox');
+  expect(() => onLayout({ nativeEvent: { layout: { width: 350, height: 70 } } })).not.toThrow();
 });

@@ -50,7 +50,7 @@ test('an open list changes status at the location’s midnight', async ({ app, s
   await app.expectAccessible();
 
   await app.advanceClocks(5 * MINUTE_MS);
-  await expect(rows).toHaveText([/Expired 1 day ago/, /30 days left.*Expiring/]);
+  await expect(rows).toHaveText([/Expired 1\sday ago/, /30\sdays left.*Expiring/]);
 });
 
 test('renewing with a photo keeps the earlier version', async ({ app }) => {

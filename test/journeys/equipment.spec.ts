@@ -26,7 +26,7 @@ test('equipment of a custom type is added to a chosen location', async ({ app })
   await app.pickDateTime('Install date', '2024-02-29');
   await app.press('Save equipment');
 
-  await expect(app.getRow('Espresso machine')).toHaveText(/Coffee · Since 2024.*Airport/);
+  await expect(app.getRow('Espresso machine')).toHaveText(/Coffee\s· Since 2024.*Airport/);
 });
 
 test('"Add maintenance" creates tasks that are linked to the equipment', async ({ app }) => {

@@ -34,7 +34,7 @@ test('acceptance check 10, staff restrictions', async ({ app, page, server }) =>
   await app.getByRole('checkbox', 'Downtown').click();
   await app.press('Done');
   await app.press('Send invite');
-  await expect(app.getRow('nina@example.com')).toHaveText(/Staff · Downtown.*Expires in 7 days/);
+  await expect(app.getRow('nina@example.com')).toHaveText(/Staff\s· Downtown.*Expires in 7\sdays/);
 
   const mail = await receiveMail(server, 'nina@example.com');
   // The rest happens on the invited person's phone.

@@ -39,7 +39,7 @@ test('acceptance check 3, normal reading: four taps from the list', async ({ app
   await app.press('Submit');
 
   await expect(app.getByRole('heading', 'Done')).toBeVisible();
-  await expect(app.getRow('Synced')).toHaveText(/Sam Staff · 9:00\sAM.*38\s°F/);
+  await expect(app.getRow('Synced')).toHaveText(/Sam Staff\s· 9:00\sAM.*38\s°F/);
 });
 
 test('a blocked Submit says why and leads to the item', async ({ app }) => {
@@ -213,7 +213,7 @@ test('a manager reassigns a task, and the assignee filter finds it', async ({ ap
   await app.press('Back');
   await app.chooseOption('Assignee', 'Sam Staff');
 
-  await expect(app.getRow(TITLE)).toHaveText([/Due 10:00\sAM · Sam Staff/]);
+  await expect(app.getRow(TITLE)).toHaveText([/Due 10:00\sAM\s· Sam Staff/]);
 });
 
 test("a coworker's completion shows without a manual refresh", async ({ app }) => {

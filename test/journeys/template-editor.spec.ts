@@ -127,7 +127,7 @@ test('a due time that has passed offers to start tomorrow', async ({ app, server
   await enterCoolerTemplate(app);
   await expect(app.getText('10:00 AM has passed')).toBeVisible();
   await app.press('Start tomorrow');
-  await expect(app.getText(/^Next: tomorrow.* 13 tasks in 14 days/)).toBeVisible();
+  await expect(app.getText(/^Next: tomorrow.* 13 tasks in 14\sdays/)).toBeVisible();
   await saveTemplate(app);
 
   const [firstTask] = await listAll(owner, '/tasks');

@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+const MAX_ANIMATION_MS = 300;
+
 /** Drives the app in `page` against `server`. Locators match the visible screen or sheet only. */
 export function createAppDriver(page, server) {
   const sheet = page.getByRole('dialog');
@@ -81,7 +83,8 @@ export function createAppDriver(page, server) {
     },
 
     async expectAccessible() {
-      // Colors measured during a fade are not the final ones.
+      // Colors measured during an animation are not the final ones. Reanimated's follow the clock.
+      await page.clock.runFor(MAX_ANIMATION_MS);
       await page.evaluate(() =>
         Promise.allSettled(
           document
