@@ -1,7 +1,6 @@
 import { formatDateTime } from '@sidetowel/shared';
-import { View } from 'react-native';
 import { CATEGORY_ICONS } from '../../components/domain-icons';
-import { joinDetails, ListRow } from '../../components/lists/ListRow';
+import { BadgeLine, joinDetails, ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SyncBadge } from '../../components/tasks/SyncBadge';
@@ -26,9 +25,9 @@ export function QueuedRunsSection({ queuedRuns, now }: { queuedRuns: QueuedRun[]
             icon={CATEGORY_ICONS[task.category]}
             onPress={() => navigation.navigate('RunRecord', { runId: run.id })}
           >
-            <View className="flex-row pt-1.5">
+            <BadgeLine>
               <SyncBadge syncState={syncState} />
-            </View>
+            </BadgeLine>
           </ListRow>
         ))}
       </RowGroup>
