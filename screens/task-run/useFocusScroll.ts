@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { ItemState } from './run-progress';
 import type { RunFlow } from './useRunFlow';
@@ -35,21 +35,20 @@ export function useFocusScroll({ focus, focused, submitCount }: RunFlow) {
   const [isLoaded, setIsLoaded] = useState(false);
   const [viewportHeight, setViewportHeight] = useState(0);
 
-  const scrollToFocus = useEffectEvent((list: FlashListRef<ItemState>) => {
+  // A typed reading can add a note editor below itself, so it is no longer at the card's end.
+  const isEditingReading = focus?.isKeypadOpen && focused?.isAnswered;
+  const prefersEnd = focus !== null && focus.prefersEnd && !isEditingReading;
+
+  useEffect(() => {
+    const list = listRef.current;
+    if (!list || !isLoaded || viewportHeight === 0) return;
     if (focus) {
-      // A typed reading can add a note editor below itself, so it is no longer at the card's end.
-      const isEditingReading = focus.isKeypadOpen && focused?.isAnswered;
-      const prefersEnd = focus.prefersEnd && !isEditingReading;
       void scrollItemIntoView(list, { index: focus.index, viewportHeight, prefersEnd });
     } else if (submitCount > 0) {
       // No item has an error, so the blocker is the correction's reason, which is in the header.
       list.scrollToTop({ animated: true });
     }
-  });
-
-  useEffect(() => {
-    if (listRef.current && isLoaded && viewportHeight > 0) scrollToFocus(listRef.current);
-  }, [focus, submitCount, isLoaded, viewportHeight]);
+  }, [focus, prefersEnd, submitCount, isLoaded, viewportHeight]);
 
   return {
     listRef,

@@ -7,7 +7,7 @@ import {
   type Template,
 } from '@sidetowel/shared';
 import pluralize from 'pluralize';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { CATEGORY_ICONS } from '../../components/domain-icons';
 import { IconButton } from '../../components/IconButton';
 import { EllipsisIcon } from '../../components/icons';
@@ -40,7 +40,13 @@ function describeLocations(
   return selectedLocation ? undefined : locationsById.get(firstId)?.name;
 }
 
-export function TemplateRow({ template, now }: { template: Template; now: number }) {
+export const TemplateRow = memo(function TemplateRow({
+  template,
+  now,
+}: {
+  template: Template;
+  now: number;
+}) {
   const locationState = useLocations();
   const { openAction, duplicateAction, archiveAction } = useTemplateActions(template);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -92,4 +98,4 @@ export function TemplateRow({ template, now }: { template: Template; now: number
       />
     </>
   );
-}
+});
