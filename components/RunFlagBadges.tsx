@@ -5,9 +5,9 @@ import {
   type RunFlag,
   type RunFlags,
 } from '@sidetowel/shared';
-import { View } from 'react-native';
 import type { Tone } from '../theme/tones';
 import { Badge } from './Badge';
+import { BadgeLine } from './lists/ListRow';
 
 const FLAG_TONES: Record<RunFlag, Tone> = {
   outOfRange: 'danger',
@@ -26,10 +26,10 @@ export function RunFlagBadges({ run }: { run: RunFlags & Pick<Run, 'outcome'> })
   const flags = listRunFlags(run);
   if (flags.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+    <BadgeLine>
       {flags.map(flag => (
         <Badge key={flag} label={RUN_FLAG_LABELS[flag]} tone={FLAG_TONES[flag]} />
       ))}
-    </View>
+    </BadgeLine>
   );
 }

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/Icon';
 import { CheckIcon } from '../../components/icons';
+import { BadgeLine } from '../../components/lists/ListRow';
 import { Typography } from '../../components/Typography';
 import { useUser } from '../../hooks/useUser';
 import { TONES } from '../../theme/tones';
@@ -51,9 +52,9 @@ export function ReminderRow({ reminder, onPress }: { reminder: Reminder; onPress
           </Typography>
         ) : null}
         {isResolved && (
-          <View className="flex-row pt-1.5">
+          <BadgeLine>
             <Badge label={getResolvedLabel(kind)} tone="safe" icon={CheckIcon} />
-          </View>
+          </BadgeLine>
         )}
       </View>
     </Pressable>

@@ -47,7 +47,7 @@ export function LogFilterControls({ filters, today, onChange }: LogFilterControl
         {archivedLocationOptions.length > 0 && (
           <FilterChip
             title="Archived location"
-            anyLabel="Archived locations"
+            anyLabel="Not archived"
             icon={ArchiveIcon}
             options={archivedLocationOptions}
             value={filters.locationId}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CloudCheckIcon, CloudOffIcon } from '../../components/icons';
 import { ScrollContent } from '../../components/layout/scrolling';
 import { StackScreen } from '../../components/layout/StackScreen';
-import { joinDetails, ListRow } from '../../components/lists/ListRow';
+import { BadgeLine, joinDetails, ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { Notice } from '../../components/Notice';
 import { StatusMessage } from '../../components/StatusMessage';
@@ -67,9 +67,9 @@ export function SyncScreen() {
         <RowGroup>
           {offlineRuns.map(queuedRun => (
             <UnsentRunRow key={queuedRun.run.id} queuedRun={queuedRun}>
-              <View className="flex-row pt-1.5">
+              <BadgeLine>
                 <SyncBadge syncState={queuedRun.syncState} />
-              </View>
+              </BadgeLine>
             </UnsentRunRow>
           ))}
         </RowGroup>
