@@ -47,12 +47,13 @@ export function FileRow({ file, title = file.name, onRemove }: FileRowProps) {
   });
 
   if ('received' in file && !file.received) {
+    // A pending file has no name or MIME type yet, so only a photo item's answer has a title.
     return (
       <ListRow
         icon={ClockIcon}
         tone="warn"
         title={title || 'Attachment'}
-        subtitle={PENDING_PHOTO_LABEL}
+        subtitle={title ? PENDING_PHOTO_LABEL : 'File not received yet'}
       />
     );
   }

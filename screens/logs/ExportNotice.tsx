@@ -12,7 +12,11 @@ export function ExportNotice({ state, onRetry }: { state: ExportState; onRetry()
         <Notice
           tone="brand"
           icon={FileTextIcon}
-          message={`Preparing your file: ${formatFileSize(state.byteCount)} so far`}
+          message={
+            state.byteCount === 0
+              ? 'Preparing your file…'
+              : `Preparing your file: ${formatFileSize(state.byteCount)} so far`
+          }
         />
       );
     case 'failed':

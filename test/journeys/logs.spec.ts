@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { LogsService } from '@sidetowel/server/logs/logs.service';
 import { DAY_MS } from '@sidetowel/shared';
@@ -112,6 +113,15 @@ test('the export holds what the filters show, with its text intact', async ({
   ]);
 });
 
+test('an export shows no size before its first byte', async ({ app, page }) => {
+  await submitRun(staff, task);
+  await page.route('**/logs/export*', () => {});
+  await openLogs(app);
+  await app.press('Export CSV');
+
+  await expect(app.getText('Preparing your file')).toHaveText('Preparing your file…');
+});
+
 test('an export that breaks midway is reported and not shared', async ({ app, page, server }) => {
   await submitRun(staff, task);
   const sharedFiles = collectSharedFiles(page);
@@ -139,4 +149,12 @@ test('a Wi-Fi login page is not shared as the export', async ({ app, page, serve
 
   await expect(app.getButton('Export again')).toBeVisible();
   expect(sharedFiles).toEqual([]);
+});
+
+test('a pending attachment of unknown type is not labeled as a photo', async ({ app }) => {
+  await submitRun(staff, task, { attachmentIds: [randomUUID()] });
+  await openLogs(app);
+  await app.openRow('Sam Staff');
+
+  await expect(app.getText('not received yet')).toHaveText('File not received yet');
 });
