@@ -1,5 +1,4 @@
 import { Component, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { ignoreFailure } from '../../services/json-storage';
 import type { AppThunk } from '../../store/create-store';
@@ -7,7 +6,7 @@ import { resetQueryCache, signOut } from '../../store/session-thunks';
 import { ActionButton } from '../ActionButton';
 import { TriangleAlertIcon } from '../icons';
 import { StatusMessage } from '../StatusMessage';
-import { ScreenFrame } from './ScreenFrame';
+import { CenteredScreen } from './ScreenFrame';
 
 /** Each action first clears stored data that could cause the same error on every start. */
 function RenderErrorScreen({ onRestart }: { onRestart(): void }) {
@@ -16,26 +15,24 @@ function RenderErrorScreen({ onRestart }: { onRestart(): void }) {
   const restartAfter = (cleanup: AppThunk) => ignoreFailure(dispatch(cleanup)).then(onRestart);
 
   return (
-    <ScreenFrame>
-      <View className="flex-1 justify-center px-page">
-        <StatusMessage
-          icon={TriangleAlertIcon}
-          tone="danger"
-          title="Something went wrong"
-          message="Your answers and unsent runs are safe on this phone. Restarting downloads your lists again, so it needs a connection."
-          action={{ label: 'Restart', onPress: () => restartAfter(resetQueryCache()) }}
-        >
-          {isSignedIn && (
-            <ActionButton
-              label="Sign out"
-              variant="text"
-              size="small"
-              onPress={() => restartAfter(signOut())}
-            />
-          )}
-        </StatusMessage>
-      </View>
-    </ScreenFrame>
+    <CenteredScreen>
+      <StatusMessage
+        icon={TriangleAlertIcon}
+        tone="danger"
+        title="Something went wrong"
+        message="Your answers and unsent runs are safe on this phone. Restarting downloads your lists again, so it needs a connection."
+        action={{ label: 'Restart', onPress: () => restartAfter(resetQueryCache()) }}
+      >
+        {isSignedIn && (
+          <ActionButton
+            label="Sign out"
+            variant="text"
+            size="small"
+            onPress={() => restartAfter(signOut())}
+          />
+        )}
+      </StatusMessage>
+    </CenteredScreen>
   );
 }
 

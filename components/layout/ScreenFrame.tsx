@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS, SIZES } from '../../theme/tokens';
 
@@ -19,6 +19,15 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
         {children}
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+/** A screen without a header. Its message is centered, and scrolls if it does not fit. */
+export function CenteredScreen({ children }: { children: ReactNode }) {
+  return (
+    <ScreenFrame>
+      <ScrollView contentContainerClassName="grow justify-center px-page">{children}</ScrollView>
+    </ScreenFrame>
   );
 }
 

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { useScaledWidth } from '../../hooks/useScaledWidth';
 import type { ColorName } from '../../theme/tokens';
-import type { Tone } from '../../theme/tones';
+import { TONES, type Tone } from '../../theme/tones';
 import { Icon, IconTile } from '../Icon';
 import { ChevronRightIcon, type LucideIcon } from '../icons';
 import { Typography } from '../Typography';
 
 // Below these scaled widths, the text would have too little room and break mid-word.
 const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
-const MIN_WIDTH_FOR_ICON = 260;
+const MIN_WIDTH_FOR_ICON_TILE = 260;
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -19,6 +19,8 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label'
   /** Unlimited by default. */
   titleLineCount?: number;
   icon?: LucideIcon;
+  /** Keeps the icon, without its tile, where the row is too narrow for the tile. */
+  keepsIcon?: boolean;
   tone?: Tone;
   /** Replaces the icon. */
   leading?: ReactNode;
@@ -44,7 +46,8 @@ export function ListRow({
   subtitleColor = 'steel',
   titleLineCount,
   icon,
-  tone,
+  keepsIcon,
+  tone = 'brand',
   leading,
   trailing,
   badge,
@@ -60,9 +63,16 @@ export function ListRow({
     accessory ? 'flex-1' : 'pr-4',
   );
   const hasChevron = onPress && trailing === undefined && !badge && !accessory;
+
+  function renderIcon() {
+    if (!icon) return null;
+    if (width >= MIN_WIDTH_FOR_ICON_TILE) return <IconTile icon={icon} tone={tone} />;
+    return keepsIcon ? <Icon icon={icon} color={TONES[tone].color} size="large" /> : null;
+  }
+
   const content = (
     <>
-      {leading ?? (icon && width >= MIN_WIDTH_FOR_ICON && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? renderIcon()}
       <View className="flex-1">
         <Typography variant="bodyStrong" numberOfLines={titleLineCount}>
           {title}

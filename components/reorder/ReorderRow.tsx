@@ -2,12 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { SHADOWS } from '../../theme/tokens';
+import { RADII, SHADOWS } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { ArrowDownIcon, ArrowUpIcon, GripVerticalIcon } from '../icons';
 import { RowFrame } from '../lists/RowGroup';
 import { useRowDrag, type ReorderController } from './useRowDrag';
+
+const ROW_SHADOW = { ...SHADOWS.floating, borderRadius: RADII.card };
 
 /** The row decides where these go, usually in `ListRow`'s `accessory`. */
 export interface ReorderControls {
@@ -75,7 +77,7 @@ function UnmemoizedReorderRow<Item extends { id: string }>({
 
   return (
     <Animated.View style={rowStyle} onLayout={storeHeight}>
-      <Animated.View style={[StyleSheet.absoluteFill, SHADOWS.floating, shadowStyle]} />
+      <Animated.View style={[StyleSheet.absoluteFill, ROW_SHADOW, shadowStyle]} />
       <RowFrame isFirst={index === 0} isLast={isLast}>
         {renderItem(item, { dragHandle, moveButtons })}
       </RowFrame>

@@ -38,7 +38,7 @@ export function PushStatusNotice() {
         tone="warn"
         icon={BellOffIcon}
         message={`Notifications are turned off for Sidetowel on this phone. ${FALLBACK_MESSAGE}`}
-        action={{ label: 'Open phone settings', onPress: openAppSettings }}
+        action={{ label: 'Open Settings', onPress: openAppSettings }}
       />
     );
   if (hasFailed)

@@ -86,6 +86,7 @@ export function ItemRow({ state, unit, ...flow }: ItemRowProps) {
       role="checkbox"
       aria-label={item.label}
       aria-checked={answer.checked}
+      keepsIcon
       trailing={null}
       onPress={() => flow.updateAnswer(item.id, { checked: !answer.checked })}
       accessory={

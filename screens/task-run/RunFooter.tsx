@@ -42,7 +42,9 @@ function SubmitControls({ flow }: { flow: RunFlow }) {
 export function RunFooter({ flow }: { flow: RunFlow }) {
   return (
     <ScreenFooter>
-      {flow.hasStorageError && <ErrorText message={STORAGE_ERROR_MESSAGE} />}
+      {flow.hasStorageError && (
+        <ErrorText message={STORAGE_ERROR_MESSAGE} className="justify-center" />
+      )}
       {flow.focus?.isKeypadOpen ? (
         <Keypad
           onKey={flow.pressKey}

@@ -68,8 +68,9 @@ export function describePreview(
   if (dates.length === 0) return 'No upcoming tasks';
   const dateTexts = dates.slice(0, MAX_LISTED_DATES).map(date => formatRelativeDate(date, today));
   const countText = taskCount === 0 ? 'no tasks' : pluralize('task', taskCount, true);
+  const hasOneDueDate = dates.length === 1 && taskCount > 0;
   return joinDetails(
     `Next: ${dateTexts.join(', ')}`,
-    `${countText} in ${GENERATION_WINDOW_DAYS} days`,
+    hasOneDueDate ? countText : `${countText} in ${GENERATION_WINDOW_DAYS} days`,
   );
 }

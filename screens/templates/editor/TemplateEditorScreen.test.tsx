@@ -93,3 +93,9 @@ it('counts one task per piece of equipment that is not retired', async () => {
   await openEditor({ equipmentIds: ['left', 'right', 'old'] });
   expect(screen.getByText(/28 tasks in 14 days/)).toBeOnTheScreen();
 });
+
+it('previews a one-off without the 14-day window', async () => {
+  await openEditor();
+  await app.press('One-off', 'radio');
+  expect(screen.getByText('Next: today · 1 task')).toBeOnTheScreen();
+});
