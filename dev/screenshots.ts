@@ -1,15 +1,15 @@
-// Remakes the README's pictures from the demo, in a temporary database.
+// Generates the README's screenshots from the demo, in a temporary database.
 
 import { mkdir } from 'node:fs/promises';
 import { chromium, type Page } from '@playwright/test';
 import { readSettings } from '@sidetowel/server/config/settings';
-import { SmtpMailer } from '@sidetowel/server/messaging/smtp-mailer';
 import sharp from 'sharp';
 import { LIGHT_COLORS } from '../theme/tokens';
 import { startBuiltPreview } from './built-preview';
 import { getChromiumLaunchOptions, PHONE_PAGE_OPTIONS, signIn } from './chromium';
 import { DEMO_OWNER, DEMO_PASSWORD } from './demo/logins';
 import { seedDemoIfEmpty } from './demo/seed-demo';
+import { buildOptionsWithoutJobs } from './server/options-without-jobs';
 import { startDevServer } from './server/start-dev-server';
 import { createTemporaryDeployment } from './server/temporary-deployment';
 
@@ -18,7 +18,7 @@ const OUTPUT_DIRECTORY = 'docs/images';
 /** A Friday at 16:20 in New York. */
 const NOW = new Date('2027-01-08T21:20:00Z');
 
-/** Longer than every animation, and than the pause after which a reading is judged. */
+/** Longer than every animation, and than the debounce before a reading is validated. */
 const SETTLE_MS = 1500;
 
 const pressButton = (page: Page, name: string | RegExp) =>
@@ -30,7 +30,7 @@ async function pressButtons(page: Page, names: string[]): Promise<void> {
 }
 
 /** Runs each step, captures the screen after it, and saves the captures side by side. */
-async function saveScreens(
+async function saveScreenshots(
   page: Page,
   fileName: string,
   steps: (() => Promise<void>)[],
@@ -48,8 +48,8 @@ async function saveScreens(
     .toFile(`${OUTPUT_DIRECTORY}/${fileName}`);
 }
 
-async function saveAllScreens(page: Page): Promise<void> {
-  await saveScreens(page, 'managing.png', [
+async function saveAllScreenshots(page: Page): Promise<void> {
+  await saveScreenshots(page, 'managing.png', [
     () => pressButton(page, 'Compare'),
     () => pressButton(page, 'Back').then(() => openTab(page, 'Logs')),
     () => openTab(page, 'Templates').then(() => pressButton(page, 'Cooler and freezer temps')),
@@ -59,7 +59,7 @@ async function saveAllScreens(page: Page): Promise<void> {
       await pressButton(page, /^Documents/);
     },
   ]);
-  await saveScreens(page, 'daily-work.png', [
+  await saveScreenshots(page, 'daily-work.png', [
     () => pressButton(page, 'Back').then(() => openTab(page, 'Dashboard')),
     async () => {
       await openTab(page, 'Tasks');
@@ -72,16 +72,11 @@ async function saveAllScreens(page: Page): Promise<void> {
   ]);
 }
 
-async function makeScreenshots(): Promise<void> {
+async function generateScreenshots(): Promise<void> {
   const deployment = await createTemporaryDeployment();
   const settings = readSettings({ ...deployment.environment, LOG_LEVEL: 'error' });
   await seedDemoIfEmpty(settings, NOW.getTime());
-  const options = {
-    settings,
-    clock: { now: () => NOW },
-    mailer: new SmtpMailer(settings),
-    runsScheduledJobs: false,
-  };
+  const options = buildOptionsWithoutJobs(settings, { now: () => NOW });
   const server = await startDevServer(options, deployment.messages);
   const preview = await startBuiltPreview();
   const browser = await chromium.launch(getChromiumLaunchOptions());
@@ -91,7 +86,7 @@ async function makeScreenshots(): Promise<void> {
     await page.goto(`${preview.url}?api=${await server.getUrl()}`);
     await signIn(page, DEMO_OWNER.email, DEMO_PASSWORD);
     await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-    await saveAllScreens(page);
+    await saveAllScreenshots(page);
   } finally {
     await browser.close();
     await Promise.all([preview.close(), server.close()]);
@@ -99,4 +94,4 @@ async function makeScreenshots(): Promise<void> {
   }
 }
 
-void makeScreenshots();
+void generateScreenshots();

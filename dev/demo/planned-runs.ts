@@ -28,19 +28,19 @@ function planReading(
   isOutOfRange: boolean,
   random: () => number,
 ) {
-  const distance = 1 + Math.floor(random() * 3);
+  const offsetDegrees = 1 + Math.floor(random() * 3);
   if (maxTemp !== null) {
     return isOutOfRange
       ? {
-          value: maxTemp + distance + 1,
+          value: maxTemp + offsetDegrees + 1,
           correctiveNote: 'Adjusted the setting and checked again after 30 minutes',
         }
-      : { value: maxTemp - distance };
+      : { value: maxTemp - offsetDegrees };
   }
   const limit = minTemp ?? 70;
   return isOutOfRange
-    ? { value: limit - 3 * distance, correctiveNote: 'Turned the heat up and checked again' }
-    : { value: limit + 3 * distance };
+    ? { value: limit - 3 * offsetDegrees, correctiveNote: 'Turned the heat up and checked again' }
+    : { value: limit + 3 * offsetDegrees };
 }
 
 function planAnswer(item: TemplateItem, failureRate: number, random: () => number): AnswerInput {

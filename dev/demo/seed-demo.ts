@@ -1,12 +1,12 @@
+import type { INestApplication } from '@nestjs/common';
 import { createServer } from '@sidetowel/server/create-server';
 import type { Settings } from '@sidetowel/server/config/settings';
 import { GenerationService } from '@sidetowel/server/generation/generation.service';
-import { SmtpMailer } from '@sidetowel/server/messaging/smtp-mailer';
 import { OrganizationEntity } from '@sidetowel/server/organizations/entities/organization.entity';
-import type { INestApplication } from '@nestjs/common';
 import { DAY_MS, getLocalDate } from '@sidetowel/shared';
 import { EntityManager } from 'typeorm';
 import { AdjustableClock } from '../server/adjustable-clock';
+import { buildOptionsWithoutJobs } from '../server/options-without-jobs';
 import { planHistory, replayHistory } from './history';
 import { seedOrganization } from './organization';
 import { seedRecords } from './records';
@@ -38,13 +38,8 @@ async function seedDemo(
 
 /** Fills an empty database through the API of a temporary server, whose clock it moves. */
 export async function seedDemoIfEmpty(settings: Settings, nowMs = Date.now()): Promise<void> {
-  const clock = new AdjustableClock();
-  const app = await createServer({
-    settings,
-    clock,
-    mailer: new SmtpMailer(settings),
-    runsScheduledJobs: false,
-  });
+  const clock = new AdjustableClock(nowMs);
+  const app = await createServer(buildOptionsWithoutJobs(settings, clock));
   await app.listen(0, '127.0.0.1');
   try {
     if (await app.get(EntityManager).exists(OrganizationEntity)) return;

@@ -26,7 +26,7 @@ function parseRequest({
 export class FakeApi {
   readonly tables = seedTables();
 
-  /** Every request that the app has sent, including those that met a fault. */
+  /** Every request that the app has sent, including those with an injected fault. */
   readonly requests: FakeRequest[] = [];
 
   private readonly faultsByPathPrefix = new Map<string, Fault>();

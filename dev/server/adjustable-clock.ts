@@ -1,23 +1,19 @@
 import type { Clock } from '@sidetowel/server/common/clock';
 import { toEpochMs, type Instant } from '@sidetowel/shared';
 
-/** Follows the system clock, except between `set` and `reset`, when it stands still. */
+/** A clock whose time changes only through `set` and `advance`. */
 export class AdjustableClock implements Clock {
-  private fixedEpochMs: number | null = null;
+  constructor(private instant: Instant) {}
 
   now(): Date {
-    return new Date(this.fixedEpochMs ?? Date.now());
+    return new Date(toEpochMs(this.instant));
   }
 
   set(instant: Instant): void {
-    this.fixedEpochMs = toEpochMs(instant);
+    this.instant = instant;
   }
 
   advance(durationMs: number): void {
-    this.set(this.now().getTime() + durationMs);
-  }
-
-  reset(): void {
-    this.fixedEpochMs = null;
+    this.instant = toEpochMs(this.instant) + durationMs;
   }
 }

@@ -25,7 +25,7 @@ export function createJsonClient(baseURL: string, token?: string) {
     });
     if (response.status >= 300)
       throw new Error(
-        `${method} ${url} answered ${response.status}: ${JSON.stringify(response.data)}`,
+        `${method} ${url} returned status ${response.status}: ${JSON.stringify(response.data)}`,
       );
     return response.data;
   }

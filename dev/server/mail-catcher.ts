@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { CaughtMessage } from '../caught-message';
 
-export interface MailCatcher {
+interface MailCatcher {
   url: string;
   close(): Promise<void>;
 }

@@ -4,7 +4,7 @@ import { SmtpMailer } from '@sidetowel/server/messaging/smtp-mailer';
 import type { CaughtMessage } from '../caught-message';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins';
 import { seedDemoIfEmpty } from '../demo/seed-demo';
-import { API_PORT, API_URL, DATABASE_URL, PREVIEW_URL } from '../dev-settings';
+import { API_PORT, API_URL, DATABASE_URL, MAIL_FROM, PREVIEW_URL } from '../dev-settings';
 import { startMailCatcher } from './mail-catcher';
 import { startDevServer } from './start-dev-server';
 
@@ -16,7 +16,7 @@ async function startServer(): Promise<void> {
     PORT: API_PORT,
     PUBLIC_URL: API_URL,
     SMTP_URL: mailCatcher.url,
-    MAIL_FROM: 'Sidetowel <mail@sidetowel.example>',
+    MAIL_FROM,
     FILES_DIR: '.data/files',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
   });

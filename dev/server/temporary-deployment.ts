@@ -1,9 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { randomUUID } from 'node:crypto';
 import type { CaughtMessage } from '../caught-message';
-import { DATABASE_URL } from '../dev-settings';
+import { DATABASE_URL, MAIL_FROM } from '../dev-settings';
 import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './database';
 import { startMailCatcher } from './mail-catcher';
 import { startReleaseServer, type ReleaseServer } from './release-server';
@@ -24,7 +24,7 @@ export async function createTemporaryDeployment() {
     PORT: '0',
     PUBLIC_URL: 'http://127.0.0.1',
     SMTP_URL: mailCatcher.url,
-    MAIL_FROM: 'Sidetowel <mail@sidetowel.example>',
+    MAIL_FROM,
     FILES_DIR: await mkdtemp(path.join(tmpdir(), 'sidetowel-files-')),
   };
   const servers: ReleaseServer[] = [];

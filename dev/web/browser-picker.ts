@@ -16,8 +16,8 @@ function openFileDialog(accept: string): Promise<File | undefined> {
   });
 }
 
-/** Does what the phone's picker does to a photo. */
-async function shrinkToJpeg(file: File): Promise<Blob> {
+/** Applies `PHOTO_OPTIONS`, as the phone's picker does. */
+async function resizeToJpeg(file: File): Promise<Blob> {
   const image = await createImageBitmap(file);
   const scale = Math.min(1, PHOTO_OPTIONS.maxSidePx / Math.max(image.width, image.height));
   const canvas = new OffscreenCanvas(image.width * scale, image.height * scale);
@@ -28,7 +28,7 @@ async function shrinkToJpeg(file: File): Promise<Blob> {
 export async function pickBrowserFile(source: FileSource): Promise<PickResult> {
   const file = await openFileDialog(ACCEPTED_TYPES[source]);
   if (!file) return { status: 'cancelled' };
-  const blob = source.startsWith('photo') ? await shrinkToJpeg(file) : file;
+  const blob = source.startsWith('photo') ? await resizeToJpeg(file) : file;
   return {
     status: 'picked',
     file: { uri: URL.createObjectURL(blob), name: file.name, mime: blob.type, size: blob.size },

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { getKeyLabel } from './keypad-labels';
 
 const MAX_ANIMATION_MS = 300;
 
@@ -46,9 +47,8 @@ export function createAppDriver(page, server) {
     openTab: name => getByRole('tab', name).click(),
     openRow: text => getByRole('button', text).first().click(),
 
-    async pressKeys(digits) {
-      for (const digit of digits)
-        await getButton({ '-': 'Minus', '.': 'Decimal point' }[digit] ?? digit).click();
+    async pressKeys(keys) {
+      for (const key of keys) await getButton(getKeyLabel(key)).click();
     },
 
     /** Opens the select field or filter chip with `label` and chooses `option`. */

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { ReminderJobsService } from '@sidetowel/server/reminders/reminder-jobs.service';
-import { toInstant } from '@sidetowel/shared';
 import { requireBody } from './api-client';
-import { listAll, submitRun } from './factories';
+import { listAll } from './factories';
+import { setNewYorkTime } from './generation';
 import { deliverMessages } from './messaging';
+import { submitReading } from './reading-factories';
 
 /** Runs the reminder job and then the delivery jobs on `server` or on one of its instances. */
 export async function sendReminders(server) {
@@ -13,7 +14,7 @@ export async function sendReminders(server) {
 
 /** Sets the clock to a New York time, by default on the tests' first day, and sends reminders. */
 export function sendRemindersAt(server, time, date = '2027-03-01') {
-  server.clock.set(toInstant(date, time, 'America/New_York'));
+  setNewYorkTime(server, date, time);
   return sendReminders(server);
 }
 
@@ -30,6 +31,5 @@ export async function registerPushToken(account, token = randomUUID()) {
 }
 
 export function submitOutOfRangeRun(account, task, correctiveNote = 'Moved food') {
-  const answers = [{ itemId: task.items[0].id, value: 45, correctiveNote }];
-  return submitRun(account, task, { answers });
+  return submitReading(account, task, 45, correctiveNote);
 }

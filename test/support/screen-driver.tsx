@@ -6,6 +6,7 @@ import { FAULTS } from '../../dev/fake-api/faults';
 import { buildTask, FAKE_USERS } from '../../dev/fake-api/seed-tables';
 import { ListenerSet } from '../../services/listener-set';
 import { SESSION_STORAGE_KEY } from '../../store/session-slice';
+import { getKeyLabel } from './keypad-labels';
 import { createMemoryDevice } from './memory-device';
 
 /** Monday, March 1, 2027, 09:00 in New York. */
@@ -14,8 +15,6 @@ const START_INSTANT = '2027-03-01T14:00:00Z';
 /** Redux batches its notifications by frame, and each render can start another request. */
 const SETTLE_FRAME_COUNT = 6;
 const FRAME_MS = 16;
-
-const KEY_LABELS = { '-': 'Minus', '.': 'Decimal point' };
 
 async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -34,7 +33,7 @@ async function fillField(label, text) {
 }
 
 async function pressKeys(keys) {
-  for (const key of keys) await press(KEY_LABELS[key] ?? key);
+  for (const key of keys) await press(getKeyLabel(key));
 }
 
 async function submitReading(keys) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildItem } from '../../dev/fake-api/seed-tables';
 
 export function buildStoredLocation(overrides = {}) {
   return {
@@ -13,15 +14,7 @@ export function buildStoredLocation(overrides = {}) {
 }
 
 export function buildStoredItem(overrides = {}) {
-  return {
-    id: randomUUID(),
-    label: 'Walk-in cooler',
-    type: 'temp',
-    minTemp: null,
-    maxTemp: 41,
-    required: true,
-    ...overrides,
-  };
+  return buildItem({ label: 'Walk-in cooler', type: 'temp', maxTemp: 41, ...overrides });
 }
 
 /** A template as the API returns it. */

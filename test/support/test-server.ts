@@ -1,7 +1,7 @@
 import { readSettings } from '@sidetowel/server/config/settings';
-import { SmtpMailer } from '@sidetowel/server/messaging/smtp-mailer';
 import { EntityManager } from 'typeorm';
 import { AdjustableClock } from '../../dev/server/adjustable-clock';
+import { buildOptionsWithoutJobs } from '../../dev/server/options-without-jobs';
 import { startDevServer } from '../../dev/server/start-dev-server';
 import { createTemporaryDeployment } from '../../dev/server/temporary-deployment';
 import { createApiClient } from './api-client';
@@ -18,8 +18,7 @@ export async function startTestServer({ restoreData, ...overrides } = {}) {
   const deployment = await createTemporaryDeployment();
   await restoreData?.(deployment.environment);
   const { messages } = deployment;
-  const clock = new AdjustableClock();
-  clock.set(START_INSTANT);
+  const clock = new AdjustableClock(START_INSTANT);
   const settings = readSettings({
     ...deployment.environment,
     LOG_LEVEL: overrides.logDestination ? 'info' : 'error',
@@ -27,7 +26,7 @@ export async function startTestServer({ restoreData, ...overrides } = {}) {
 
   const apps = [];
   async function startInstance(instanceOverrides = {}) {
-    const options = { settings, clock, mailer: new SmtpMailer(settings), runsScheduledJobs: false };
+    const options = buildOptionsWithoutJobs(settings, clock);
     const app = await startDevServer({ ...options, ...overrides, ...instanceOverrides }, messages);
     apps.push(app);
     const url = await app.getUrl();

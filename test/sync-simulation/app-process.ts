@@ -1,7 +1,7 @@
 import { ApiClient } from '../../services/api-client';
 import { SessionServices } from '../../services/session-services';
 
-const hangForever = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 
 /** One launch of the app's real services. Once it is killed, its writes and requests never happen. */
 export class AppProcess {
@@ -28,7 +28,9 @@ export class AppProcess {
       },
     };
     this.client = new ApiClient(apiUrl, this.device, config =>
-      this.isKilled ? Promise.reject(new Error('Killed')) : network.sendRequest(config),
+      this.isKilled
+        ? Promise.reject(new Error('The process was killed'))
+        : network.sendRequest(config),
     );
     this.client.sessionRejections.subscribe(() => (this.isSessionRejected = true));
   }
@@ -37,7 +39,7 @@ export class AppProcess {
     return (...args) => {
       this.isKilled ||= this.remainingWriteCount === 0;
       this.remainingWriteCount -= 1;
-      return this.isKilled ? hangForever() : write(...args);
+      return this.isKilled ? createPendingPromise() : write(...args);
     };
   }
 

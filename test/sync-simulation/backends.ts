@@ -1,5 +1,6 @@
 import { AttachmentEntity } from '@sidetowel/server/attachments/entities/attachment.entity';
 import { TaskRunEntity } from '@sidetowel/server/runs/entities/task-run.entity';
+import { listRunAttachmentIds } from '@sidetowel/shared';
 import axios from 'axios';
 import { IsNull, Not } from 'typeorm';
 import { FakeApi } from '../../dev/fake-api/fake-api';
@@ -12,7 +13,6 @@ import {
   getTask,
   updateTemplate,
 } from '../support/factories';
-import { listRunAttachmentIds } from '@sidetowel/shared';
 
 export const TASK_COUNT = 2;
 export const ITEM_INDEXES = { entry: 0, reading: 1, photo: 2 };
@@ -23,7 +23,7 @@ const ITEMS = [
   { label: 'Display', type: 'photo', required: false },
 ];
 
-function lowerLimit(items) {
+function reduceMaxTemp(items) {
   return items.map(item => (item.type === 'temp' ? { ...item, maxTemp: item.maxTemp - 5 } : item));
 }
 
@@ -58,7 +58,7 @@ export function createFakeBackend() {
       tasks[taskIndex] = {
         ...task,
         templateVersion: task.templateVersion + 1,
-        items: lowerLimit(task.items),
+        items: reduceMaxTemp(task.items),
       };
     },
     listStoredRuns: () =>
@@ -90,7 +90,7 @@ export async function createServerBackend(server) {
       await updateTemplate(
         owner,
         template,
-        isEdit ? { items: lowerLimit(items), archived: false } : { archived: true },
+        isEdit ? { items: reduceMaxTemp(items), archived: false } : { archived: true },
       );
       if (isEdit) tasks[taskIndex] = await getTask(owner, id);
     },

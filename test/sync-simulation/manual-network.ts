@@ -18,7 +18,7 @@ export class ManualNetwork {
     }).finally(() => signal.removeEventListener('abort', abort));
   }
 
-  /** The client gives up, but the request stays pending and can still reach the server. */
+  /** The client times out, but the request stays pending and can still reach the server. */
   timeOutRequest(index) {
     this.pendingRequests[index % this.pendingRequests.length]?.abort();
   }

@@ -29,7 +29,7 @@ const step = fc.oneof(
   defineStep(1, 'failAllRetries', transientFaultName),
   defineStep(4, 'advanceClock', fc.constantFrom(1000, 16_000)),
   defineStep(4, 'killAfterWrites', fc.nat(4)),
-  defineStep(1, 'restart'),
+  defineStep(1, 'restartProcess'),
   defineStep(1, 'switchUser'),
   defineStep(3, 'setOnline', fc.constantFrom(true, true, false)),
   defineStep(3, 'setStorageFull', fc.constantFrom(false, false, true)),

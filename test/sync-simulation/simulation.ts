@@ -10,13 +10,17 @@ import { ITEM_INDEXES } from './backends';
 import { ManualClock } from './manual-clock';
 import { ManualNetwork } from './manual-network';
 
-/** One phone shared by two cooks. Each step of a schedule names one of these methods. */
+/** The first attempt and its five retries. */
+const MAX_ATTEMPT_COUNT = 6;
+const MAX_RETRY_DELAY_MS = 16_000;
+
+/** One phone shared by two authors. Each step of a schedule names one of these methods. */
 export class Simulation {
   device = createMemoryDevice();
   authorIndex = 0;
-  /** What the app told a cook was recorded, in the form that `listStoredRuns` returns. */
+  /** The runs whose submit resolved, in the form that `listStoredRuns` returns. */
   acceptedRuns = [];
-  /** The entry of every draft on which Submit was pressed, whatever came of it. */
+  /** The entry of every draft on which Submit was pressed, accepted or not. */
   submittedEntries = new Set();
 
   constructor(backend) {
@@ -27,18 +31,20 @@ export class Simulation {
   }
 
   async runSchedule(steps) {
-    await this.restart();
+    await this.restartProcess();
     for (const [methodName, ...args] of steps) {
       await this[methodName](...args);
       await flushPromises();
+      // The engine starts a submitted run's request from a zero-delay timer.
+      this.clock.advance(0);
       if (this.process.isSessionRejected) this.switchUser();
       await flushPromises();
-      if (this.process.isKilled) await this.restart();
+      if (this.process.isKilled) await this.restartProcess();
     }
   }
 
-  /** Ends the faults and lets each cook's queue empty. Returns the runs that are still unsent. */
-  async recover() {
+  /** Clears the faults and sends each author's queue. Returns the runs that are still unsent. */
+  async drainQueues() {
     this.device.isStorageFull = false;
     this.process.remainingWriteCount = Infinity;
     await this.deliverAllRequests();
@@ -74,7 +80,7 @@ export class Simulation {
     return this.backend.authors[this.authorIndex];
   }
 
-  // A cook's actions are not awaited, because they never finish in a killed process.
+  // A user's actions are not awaited, because they never finish in a killed process.
 
   enterReading(taskIndex, reading) {
     const draft = setDraftAnswer(this.openDraft(taskIndex), ITEM_INDEXES.reading, {
@@ -124,7 +130,7 @@ export class Simulation {
     void this.process.startSession(this.getAuthor());
   }
 
-  async restart() {
+  async restartProcess() {
     if (this.process) this.process.isKilled = true;
     const { device, network, clock } = this;
     this.process = new AppProcess({ apiUrl: this.backend.apiUrl, device, network, clock });
@@ -143,13 +149,12 @@ export class Simulation {
     this.network.timeOutRequest(index);
   }
 
-  /** Long enough to use up every retry. */
   async failAllRetries(faultName) {
-    for (let attempt = 0; attempt < 6; attempt += 1) {
+    for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
       const { length } = this.network.pendingRequests;
       for (let count = 0; count < length; count += 1) await this.deliverRequest(0, faultName);
       await flushPromises();
-      this.advanceClock(16_000);
+      this.advanceClock(MAX_RETRY_DELAY_MS);
       await flushPromises();
     }
   }

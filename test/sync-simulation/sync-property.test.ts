@@ -14,7 +14,7 @@ const server = setUpTestServer();
 async function checkSchedule(backend, steps) {
   const simulation = new Simulation(backend);
   await simulation.runSchedule(steps);
-  const unsentRuns = await simulation.recover();
+  const unsentRuns = await simulation.drainQueues();
   const storedRuns = await backend.listStoredRuns();
   const listRunsOfEntry = entry => storedRuns.filter(run => run.entry === entry);
 
