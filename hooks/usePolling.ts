@@ -3,7 +3,7 @@ import { startTransition, useCallback, useState } from 'react';
 
 /** Query options that poll while the screen is focused and the app is in the foreground. */
 export function usePolling(intervalMs = 30_000) {
-  const [pollingInterval, setPollingInterval] = useState(0);
+  const [pollingInterval, setPollingInterval] = useState(intervalMs);
 
   // `useIsFocused` would render this screen again before a navigation could be painted.
   useFocusEffect(

@@ -1,4 +1,4 @@
-import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { CenteredScreen } from '../components/layout/ScreenFrame';
 import { QueryFallback } from '../components/QueryFallback';
 import { useUser } from '../hooks/useUser';
 import { ListPrefetcher } from '../screens/facility/ListPrefetcher';
@@ -41,9 +41,9 @@ export function SignedInStack() {
 
   if (!locationsQuery.data)
     return (
-      <ScreenFrame>
+      <CenteredScreen>
         <QueryFallback query={locationsQuery} />
-      </ScreenFrame>
+      </CenteredScreen>
     );
 
   const needsFirstLocation = role === 'owner' && locationsQuery.data.length === 0;

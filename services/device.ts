@@ -25,7 +25,7 @@ export type FileSource =
   'photo_camera' | 'photo_library' | 'video_camera' | 'video_library' | 'documents';
 
 /** `uri` is temporary: the system may delete the file at any time. */
-export interface PickedFile {
+interface PickedFile {
   uri: string;
   name: string;
   mime: string;

@@ -8,7 +8,7 @@ export function NoMatchMessage({ onClearFilters }: { onClearFilters(): void }) {
       icon={SearchIcon}
       tone="neutral"
       title="Nothing matches"
-      message="Try another word or filter."
+      message="Change your search or filters."
       action={{ label: 'Show all', variant: 'secondary', onPress: onClearFilters }}
     />
   );

@@ -26,7 +26,7 @@ export interface LimitBand {
   limitYs: number[];
 }
 
-export interface ChartGeometry {
+interface ChartGeometry {
   points: ChartPoint[];
   bands: LimitBand[];
   getY(fahrenheit: number): number;

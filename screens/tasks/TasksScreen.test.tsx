@@ -2,7 +2,12 @@ import { MINUTE_MS } from '@sidetowel/shared';
 import { screen } from '@testing-library/react-native';
 import { ListCell } from '../../components/lists/ListCell';
 import { FAULTS } from '../../dev/fake-api/faults';
-import { buildTask, FAKE_LOCATIONS, FAKE_USERS } from '../../dev/fake-api/seed-tables';
+import {
+  buildTask,
+  createFakeId,
+  FAKE_LOCATIONS,
+  FAKE_USERS,
+} from '../../dev/fake-api/seed-tables';
 import { API_PATHS } from '../../services/api-paths';
 import { setUpScreenDriver } from '../../test/support/screen-driver';
 
@@ -98,4 +103,13 @@ test('a layout event from a row that a filter has removed is ignored', async () 
   const { onLayout } = screen.UNSAFE_getAllByType(ListCell).at(-1).children[0].props;
   await app.press('Cleaning', 'checkbox');
   expect(() => onLayout({ nativeEvent: { layout: { width: 350, height: 70 } } })).not.toThrow();
+});
+
+test('a list that is not cached is first requested when its tab opens', async () => {
+  for (const name of ['Airport', 'Harbor', 'Midtown', 'Uptown'])
+    app.api.tables.locations.push({ ...FAKE_LOCATIONS.downtown, id: createFakeId(), name });
+  await app.open(FAKE_USERS.owner);
+  expect(app.api.listRequests('GET', API_PATHS.taskCounts)).toHaveLength(0);
+  await app.press('Tasks', 'tab');
+  expect(app.api.listRequests('GET', API_PATHS.taskCounts)).toHaveLength(1);
 });

@@ -9,7 +9,7 @@ import { API_PATHS } from '../../services/api-paths';
 import type { AppServices } from '../../services/app-services';
 import { api, CURSOR_PAGING } from '../api';
 
-export type PushRegistration = 'registered' | 'refused' | 'unavailable';
+type PushRegistration = 'registered' | 'refused' | 'unavailable';
 
 /** A reminder says whether its task, document or service has since been dealt with. */
 const REMINDER_TAGS = ['Reminder', 'Task', 'Run', 'Document', 'Service'] as const;

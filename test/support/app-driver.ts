@@ -76,8 +76,6 @@ export function createAppDriver(page, server) {
 
     /** Moves the server's clock and the phone's clock forward together. */
     async advanceClocks(durationMs) {
-      // Layout events arrive through timers, which must not fire after the jump has removed a row.
-      await page.clock.runFor(50);
       server.clock.advance(durationMs);
       await page.clock.fastForward(durationMs);
     },

@@ -10,7 +10,7 @@ import {
 const LIMIT_NAMES = ['minTemp', 'maxTemp'] as const;
 export type LimitName = (typeof LIMIT_NAMES)[number];
 
-export interface ItemValues extends Omit<TemplateItem, LimitName> {
+interface ItemValues extends Omit<TemplateItem, LimitName> {
   unit: TemperatureUnit;
   /** The limits as typed, in `unit`. */
   minTemp: string;

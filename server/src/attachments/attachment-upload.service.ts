@@ -47,7 +47,13 @@ export class AttachmentUploadService {
 
     const id = input.id ?? randomUUID();
     const storageKey = await this.reserveStorageKey(actor);
-    const size = await this.writeFiles(storageKey, file, mime);
+    const size = await this.writeFiles(storageKey, file, mime).catch(
+      async (writeError: unknown) => {
+        // Partial files on a full disk must not wait for the reservation to expire.
+        await this.attachments.markDeleted(this.database, { id: storageKey });
+        throw writeError;
+      },
+    );
     await this.database.transaction(async transaction => {
       await this.attachments.insertMissingRows(transaction, actor, [id]);
       const { affected } = await transaction.update(

@@ -17,6 +17,7 @@ import { setUpTestServer } from '../../../test/support/test-server';
 import { AttachmentPurgeService } from './attachment-purge.service';
 import { AttachmentsService } from './attachments.service';
 import { AttachmentEntity } from './entities/attachment.entity';
+import { FileStore } from './file-store';
 
 const MP4_BYTES = Buffer.from('\0\0\0\x18ftypmp42\0\0\0\0mp42isom', 'latin1');
 
@@ -169,4 +170,20 @@ test('the file of an upload that the database failed to record is removed after 
 
   await purgeAfterOneWeek();
   expect(await listNewFiles()).toEqual([]);
+});
+
+test('a partly written file is removed by the next purge', async () => {
+  const fileStore = server.app.get(FileStore);
+  const writeFile = jest
+    .spyOn(fileStore, 'writeFile')
+    .mockImplementationOnce(async (storageKey, variant) => {
+      await fileStore.writeFile(storageKey, variant, PDF_BYTES.subarray(0, 4));
+      throw new Error('ENOSPC');
+    });
+  await uploadFile(staff, PDF_BYTES);
+  const fileName = `${writeFile.mock.calls[0][0]}.original`;
+  expect(await listStoredFiles()).toContain(fileName);
+
+  await server.app.get(AttachmentPurgeService).purgeDeletedAttachments();
+  expect(await listStoredFiles()).not.toContain(fileName);
 });
