@@ -1,6 +1,8 @@
 import {
+  getLocalDate,
   getTaskGroup,
   isCurrentTask,
+  type CalendarDate,
   type Location,
   type Task,
   type TaskGroup,
@@ -17,16 +19,18 @@ interface ClassifiedTask {
   isCurrent: boolean;
 }
 
-function classifyTask(
-  task: WithQueuedRun,
-  now: number,
-  locationsById: Map<string, Location>,
-): ClassifiedTask {
-  const timeZone = locationsById.get(task.locationId)?.timeZone ?? task.timeZone;
-  return {
-    task,
-    group: getTaskGroup(task, now, timeZone),
-    isCurrent: isCurrentTask(task, now, timeZone),
+/** The returned function computes the date at `now` once per time zone, not once per task. */
+function createTaskClassifier(now: number, locationsById: Map<string, Location>) {
+  const todayByTimeZone = new Map<string, CalendarDate>();
+  return (task: WithQueuedRun): ClassifiedTask => {
+    const timeZone = locationsById.get(task.locationId)?.timeZone ?? task.timeZone;
+    const today = todayByTimeZone.get(timeZone) ?? getLocalDate(now, timeZone);
+    todayByTimeZone.set(timeZone, today);
+    return {
+      task,
+      group: getTaskGroup(task, now, today),
+      isCurrent: isCurrentTask(task, today, timeZone),
+    };
   };
 }
 
@@ -35,9 +39,13 @@ export function useClassifiedTasks(serverTasks: Task[] | undefined, now: number)
   const user = useUser();
   const queuedRuns = useQueuedRuns();
   const { locationsById } = useLocations();
+  const classifyTask = useMemo(
+    () => createTaskClassifier(now, locationsById),
+    [now, locationsById],
+  );
   const serverEntries = useMemo(
-    () => serverTasks?.map(task => classifyTask(task, now, locationsById)) ?? [],
-    [serverTasks, now, locationsById],
+    () => serverTasks?.map(classifyTask) ?? [],
+    [serverTasks, classifyTask],
   );
 
   // Classifying parses dates, so a change to the queue repeats it only for the queued tasks.
@@ -45,8 +53,8 @@ export function useClassifiedTasks(serverTasks: Task[] | undefined, now: number)
     const queuedTaskIds = new Set(queuedRuns.map(({ run }) => run.taskId));
     return serverEntries.map(entry =>
       queuedTaskIds.has(entry.task.id)
-        ? classifyTask(applyQueue(entry.task, queuedRuns, user), now, locationsById)
+        ? classifyTask(applyQueue(entry.task, queuedRuns, user))
         : entry,
     );
-  }, [serverEntries, queuedRuns, user, now, locationsById]);
+  }, [serverEntries, queuedRuns, user, classifyTask]);
 }

@@ -5,6 +5,7 @@ import { useContentPadding, useRefreshControl } from '../layout/scrolling';
 import { getUsableData, QueryFallback } from '../QueryFallback';
 import { SectionTitle, type SectionTitleProps } from '../SectionTitle';
 import { Spinner } from '../Spinner';
+import { FLASH_LIST_PROPS } from './flash-list-props';
 import { ListCell } from './ListCell';
 import { RowFrame } from './RowGroup';
 import { useNextPage, type PagedQueryResult } from './useNextPage';
@@ -86,6 +87,7 @@ export function GroupedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      {...FLASH_LIST_PROPS}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}
@@ -119,9 +121,6 @@ export function GroupedList<Item extends { id: string }>({
       drawDistance={DRAW_DISTANCE}
       refreshControl={useRefreshControl(query)}
       contentContainerStyle={useContentPadding()}
-      // New rows at the top, such as a task that has just become overdue, should come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

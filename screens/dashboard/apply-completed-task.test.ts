@@ -4,6 +4,7 @@ import {
   createTaskCounters,
   getCompliancePercent,
   getTaskComplianceCounts,
+  getLocalDate,
   getTaskGroup,
   listDates,
   rankLocations,
@@ -34,7 +35,7 @@ const sumTasks = tasks =>
 
 function buildDashboard(tasks) {
   const windowTasks = tasks.filter(task => task.dueDate <= TODAY);
-  const groups = tasks.map(task => getTaskGroup(task, NOW, TIME_ZONE));
+  const groups = tasks.map(task => getTaskGroup(task, NOW, getLocalDate(NOW, TIME_ZONE)));
   return {
     ...createTaskCounters(
       name => groups.filter(group => group === TASK_COUNTER_GROUPS[name]).length,

@@ -26,7 +26,11 @@ export function applyCompletedTask(
   task: Task,
   fetchedAtMs: number,
 ): Dashboard {
-  const previousGroup = getTaskGroup({ ...task, completedAt: null }, fetchedAtMs, task.timeZone);
+  const previousGroup = getTaskGroup(
+    { ...task, completedAt: null },
+    fetchedAtMs,
+    getLocalDate(fetchedAtMs, task.timeZone),
+  );
   const counters = createTaskCounters(name =>
     TASK_COUNTER_GROUPS[name] === previousGroup
       ? Math.max(0, dashboard[name] - 1)

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { FLASH_LIST_PROPS } from '../../components/lists/flash-list-props';
 import { RowFrame } from '../../components/lists/RowGroup';
 import { SIZES } from '../../theme/tokens';
 import { hasEditor, ItemEditor } from './ItemEditor';
@@ -57,6 +58,7 @@ export function RunItemList({ flow, header, footer }: RunItemListProps) {
   return (
     <View className="flex-1" onLayout={handleLayout}>
       <FlashList
+        {...FLASH_LIST_PROPS}
         ref={listRef}
         data={states}
         keyExtractor={state => state.item.id}
@@ -65,8 +67,6 @@ export function RunItemList({ flow, header, footer }: RunItemListProps) {
         ListHeaderComponent={<View>{header}</View>}
         ListFooterComponent={<View className="gap-3">{footer}</View>}
         contentContainerStyle={CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
     </View>
   );

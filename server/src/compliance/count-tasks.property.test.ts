@@ -138,7 +138,7 @@ function countTasksInRange(tasks, now, { fromDayOffset, toDayOffset }) {
 
 test('the dashboard equals the shared rule applied task by task', () =>
   checkScenarios(30, async ({ account, tasks, now, scope }) => {
-    const groups = tasks.map(task => getTaskGroup(task, now, task.timeZone));
+    const groups = tasks.map(task => getTaskGroup(task, now, getLocalDate(now, task.timeZone)));
     const counts = countTasksInRange(tasks, now, getWindowRange(7));
     expect(await requireBody(account.get('/dashboard', scope))).toMatchObject({
       ...createTaskCounters(

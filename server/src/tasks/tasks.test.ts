@@ -1,4 +1,4 @@
-import { getTaskGroup, isCurrentTask, TASK_GROUPS } from '@sidetowel/shared';
+import { getLocalDate, getTaskGroup, isCurrentTask, TASK_GROUPS } from '@sidetowel/shared';
 import {
   createLocation,
   createMember,
@@ -45,8 +45,10 @@ test.each([
   await submitRun(staff, task);
   server.clock.set(now);
   const groups = (await listAll(staff, '/tasks'))
-    .filter(listed => isCurrentTask(listed, now, location.timeZone))
-    .map(listed => getTaskGroup(listed, now, location.timeZone));
+    .filter(listed =>
+      isCurrentTask(listed, getLocalDate(now, location.timeZone), location.timeZone),
+    )
+    .map(listed => getTaskGroup(listed, now, getLocalDate(now, location.timeZone)));
   const expected = TASK_GROUPS.map(group => [group, groups.filter(name => name === group).length]);
   expect((await staff.get('/tasks/counts', { current: true })).body).toEqual(
     Object.fromEntries(expected),
