@@ -29,7 +29,7 @@ const COLOR_CLASSES: Partial<Record<ColorName, string>> = {
 };
 
 /** A number with its unit, such as "2:00 PM CT" or "38 °F", or the space before a separator. */
-const UNBREAKABLE_PATTERN = /\d ([AP]M( [A-Z]T)?|°[CF]|days?|items|locations)\b| ·/g;
+const UNBREAKABLE_PATTERN = /\d ([AP]M( [A-Z]T)?|°[CF]|[KM]B|days?|items|locations)\b| ·/g;
 
 function insertNoBreakSpaces(text: string): string {
   return text.replace(UNBREAKABLE_PATTERN, match => match.replaceAll(' ', '\u00A0'));

@@ -2,6 +2,6 @@ import { MEGABYTE } from '@sidetowel/shared';
 
 export function formatFileSize(byteCount: number): string {
   return byteCount >= MEGABYTE
-    ? `${(byteCount / MEGABYTE).toFixed(1)}\u00A0MB`
-    : `${Math.ceil(byteCount / 1024)}\u00A0KB`;
+    ? `${(byteCount / MEGABYTE).toFixed(1)} MB`
+    : `${Math.ceil(byteCount / 1024)} KB`;
 }
